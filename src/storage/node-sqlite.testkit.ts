@@ -1,0 +1,40 @@
+import { mkdtempSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import Database from "better-sqlite3";
+
+export function scratchDatabasePath() {
+  return join(mkdtempSync(join(tmpdir(), "speed-dial-")), "speeddial.db");
+}
+
+/** expo-sqlite's calls on a real SQLite. `beforeCall` sees each statement, and may throw. */
+export function openNodeSqlite(path = ":memory:", beforeCall = () => {}) {
+  const database = new Database(path);
+  // better-sqlite3 turns these on by itself, which would hide a missing pragma.
+  database.pragma("foreign_keys = OFF");
+
+  function call(run) {
+    return async (sql, parameter) => {
+      beforeCall(sql);
+      return run(sql, parameter);
+    };
+  }
+
+  const execAsync = call((sql) => void database.exec(sql));
+  return {
+    database,
+    execAsync,
+    runAsync: call((sql, parameter) => database.prepare(sql).run(parameter)),
+    getFirstAsync: call((sql) => database.prepare(sql).get() ?? null),
+    async withTransactionAsync(task) {
+      try {
+        await execAsync("BEGIN");
+        await task();
+        await execAsync("COMMIT");
+      } catch (error) {
+        await execAsync("ROLLBACK");
+        throw error;
+      }
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import type { Note, Settings, SpeedDial } from "@/model/records";
+
+export interface Contents {
+  entries: SpeedDial[];
+  /** In the order they were first stored. */
+  notes: Note[];
+  settings: Settings;
+}
+
+/** One atomic write. Its parts apply in the order listed; a put adds or updates by id. */
+export interface Change {
+  deleteAllEntries?: boolean;
+  deleteEntries?: readonly SpeedDial[];
+  putEntries?: readonly SpeedDial[];
+  deleteNotes?: readonly Note[];
+  putNotes?: readonly Note[];
+  putSettings?: Settings;
+}
+
+/** Calls must not overlap: they share one connection. The store queues them. */
+export interface Storage {
+  load(): Promise<Contents>;
+  /** Stores all of the change, or rejects and stores none of it. */
+  commit(change: Change): Promise<void>;
+}
+
+export class NewerDatabaseError extends Error {
+  constructor(readonly version: number) {
+    super(`The database has schema version ${version}`);
+  }
+}
