@@ -1,0 +1,47 @@
+import { createContext, use, type PropsWithChildren } from "react";
+import { StyleSheet, useColorScheme } from "react-native";
+import { useSystemTextScale } from "./text-scale";
+import { palettes, type Palette, type Scheme } from "./theme";
+
+const SchemeContext = createContext<Scheme>("light");
+const ScaleContext = createContext(1);
+
+export function AppearanceProvider({ children }: PropsWithChildren) {
+  const scheme = useColorScheme() === "dark" ? "dark" : "light";
+  const scale = useSystemTextScale();
+  return (
+    <SchemeContext value={scheme}>
+      <ScaleContext value={scale}>{children}</ScaleContext>
+    </SchemeContext>
+  );
+}
+
+interface CapProps extends PropsWithChildren {
+  at: number;
+}
+
+/** Stops text inside from growing past a scale, for controls whose room is fixed. */
+export function CapTextScale({ at, children }: CapProps) {
+  return <ScaleContext value={Math.min(use(ScaleContext), at)}>{children}</ScaleContext>;
+}
+
+export function useTextScale(): number {
+  return use(ScaleContext);
+}
+
+export function useColors(): Palette {
+  return palettes[use(SchemeContext)];
+}
+
+/** Builds a sheet for light and one for dark, and returns the hook that picks between them. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colors: Palette) => Styles,
+): () => Styles {
+  const sheets = {
+    light: StyleSheet.create(build(palettes.light)),
+    dark: StyleSheet.create(build(palettes.dark)),
+  };
+  return function useStyles() {
+    return sheets[use(SchemeContext)];
+  };
+}
