@@ -1,0 +1,125 @@
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { View, type TextInput, type TextInputProps } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { describeFault } from "@/i18n/describe-fault";
+import { FIELD_NAMES, type FieldName } from "@/model/entry";
+import { CapTextScale, themedStyles } from "@/ui/appearance";
+import { Button, ButtonRow, shareRow } from "@/ui/button";
+import { ConfirmSheet } from "@/ui/confirm-sheet";
+import { Field } from "@/ui/field";
+import { Message } from "@/ui/message";
+import { Header, Page, pageContent } from "@/ui/page";
+import { PINNED_SCALE, space } from "@/ui/theme";
+import { useGoBack } from "@/ui/use-go-back";
+import type { FormSource } from "./form";
+import { useEntryForm } from "./use-entry-form";
+
+const INPUTS: Record<FieldName, TextInputProps> = {
+  code: { testID: "field-code", inputMode: "numeric" },
+  name: { testID: "field-name", autoCapitalize: "words" },
+  phone: { testID: "field-phone", inputMode: "tel" },
+  jobTitle: { testID: "field-job-title", autoCapitalize: "sentences" },
+  company: { testID: "field-company", autoCapitalize: "words" },
+};
+
+// The buttons that ride on the keyboard, and a field's error above them.
+const KEYBOARD_CLEARANCE = 120;
+
+export function EntryForm(source: FormSource) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const goBack = useGoBack();
+  const inputs = useRef(new Map<FieldName, TextInput | null>());
+
+  function focusField(field: FieldName): void {
+    inputs.current.get(field)?.focus();
+  }
+
+  const { form, faults, save, setValue, exit } = useEntryForm(source, focusField);
+  const extension = form.prefill?.number?.extension;
+
+  function renderField(field: FieldName, position: number) {
+    const fault = faults[field];
+    const next = FIELD_NAMES[position + 1];
+    return (
+      <Field
+        key={field}
+        ref={(input) => void inputs.current.set(field, input)}
+        label={t(`fields.${field}`)}
+        placeholder={field === "jobTitle" || field === "company" ? t("edit.optional") : undefined}
+        digits={field === "code" || field === "phone"}
+        value={form.values[field]}
+        error={fault && describeFault(t, fault)}
+        onChangeText={(value) => setValue(field, value)}
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint={next ? "next" : "done"}
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        onSubmitEditing={() => (next ? focusField(next) : save.run())}
+        {...INPUTS[field]}
+      />
+    );
+  }
+
+  return (
+    <Page>
+      <Header title={t(form.entryId ? "edit.title" : "edit.newTitle")} onBack={goBack} />
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={pageContent}
+      >
+        {form.prefill && !form.prefill.number && (
+          <Message tone="warning">{t("edit.noNumber")}</Message>
+        )}
+        {extension ? (
+          <Message tone="warning">{t("edit.extensionHint", { extension })}</Message>
+        ) : null}
+        {FIELD_NAMES.map(renderField)}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: bottom }}>
+        <View style={[styles.footer, { paddingBottom: bottom + space.sm }]}>
+          <CapTextScale at={PINNED_SCALE}>
+            {save.hasFailed && <Message>{t("common.saveFailed")}</Message>}
+            <ButtonRow>
+              <Button label={t("common.cancel")} onPress={goBack} style={shareRow} />
+              <Button
+                testID="save-entry"
+                variant="filled"
+                label={t("common.save")}
+                pending={save.isPending}
+                onPress={save.run}
+                style={shareRow}
+              />
+            </ButtonRow>
+          </CapTextScale>
+        </View>
+      </KeyboardStickyView>
+      {exit && (
+        <ConfirmSheet
+          title={t("edit.discardTitle")}
+          body={t("edit.discardBody")}
+          confirmLabel={t("edit.discard")}
+          closeLabel={t("edit.keepEditing")}
+          onConfirm={exit.discard}
+          onClose={exit.stay}
+        />
+      )}
+    </Page>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    backgroundColor: colors.page,
+    borderTopColor: colors.hairline,
+    borderTopWidth: 1,
+  },
+}));

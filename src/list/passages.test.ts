@@ -1,0 +1,41 @@
+import { expect, test } from "vitest";
+import { entryWith, noteOn } from "@/model/records.testkit";
+import { passagesFor } from "./passages";
+import { parseQuery } from "./query";
+
+function bracket({ text, marks }) {
+  return marks
+    .toSorted((a, b) => b.start - a.start)
+    .reduce(
+      (shown, { start, end }) =>
+        `${shown.slice(0, start)}[${shown.slice(start, end)}]${shown.slice(end)}`,
+      text,
+    );
+}
+
+function rowFor({ notes = [], ...fields }, query) {
+  const entry = entryWith("1", { name: "Ana", phone: "(202) 555-0143", ...fields });
+  const { name, phone, others } = passagesFor(
+    entry,
+    notes.map((text) => noteOn(entry, text)),
+    parseQuery(query),
+  );
+  return [name, phone, ...others].map(bracket).filter((line) => line.includes("["));
+}
+
+test.each([
+  [{ name: "Łukasz Wójcik" }, "wojc", ["Łukasz [Wójc]ik"]],
+  [{ name: "Rene\u0301e Cafe\u0301" }, "cafe", ["Rene\u0301e [Cafe\u0301]"]],
+  [{ notes: ["Große Straße 😀 blue"] }, "blue", ["Große Straße 😀 [blue]"]],
+  [{ company: "Weiß GmbH" }, "weis", ["[Weiß] GmbH"]],
+  [
+    { jobTitle: "Gérante", notes: ["old", "gate\nblue"] },
+    "gerante blue gate",
+    ["[Gérante]", "[gate] [blue]"],
+  ],
+  [{ notes: ["ask for Ana"] }, "ana", ["[Ana]"]],
+  [{}, "25550", ["(20[2) 555-0]143"]],
+  [{ notes: [`${"far away ".repeat(30)}the side gate is blue`] }, "blue", ["…side gate is [blue]"]],
+])("%j found by %j shows %j", (person, query, lines) => {
+  expect(rowFor(person, query)).toEqual(lines);
+});

@@ -1,0 +1,22 @@
+import { useFocusEffect } from "expo-router";
+import { useCallback, useMemo, useState } from "react";
+import { appStore } from "@/store/app-store";
+import { parseQuery } from "./query";
+import { createSearch } from "./search";
+
+export function useFoundEntries(query: string) {
+  const [directory, setDirectory] = useState(appStore.state.getState);
+
+  // Follows the store only while in front, so a hidden list adds nothing to the cost of a save.
+  useFocusEffect(
+    useCallback(() => {
+      setDirectory(appStore.state.getState());
+      return appStore.state.subscribe(setDirectory);
+    }, []),
+  );
+
+  const search = useMemo(() => createSearch(directory), [directory]);
+  const words = useMemo(() => parseQuery(query), [query]);
+  const hits = useMemo(() => search(words), [search, words]);
+  return { hits, words, isListEmpty: directory.entries.size === 0 };
+}

@@ -1,0 +1,24 @@
+import type { PropsWithChildren } from "react";
+import { View } from "react-native";
+import { SystemBars } from "react-native-edge-to-edge";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { AppearanceProvider } from "@/ui/appearance";
+
+const FILL = { flex: 1 };
+
+/** What every screen stands in, the failure screens too. */
+export function Frame({ children }: PropsWithChildren) {
+  return (
+    <GestureHandlerRootView style={FILL}>
+      <KeyboardProvider preload={false}>
+        <AppearanceProvider>
+          <SystemBars style="auto" />
+          <View role="main" style={FILL}>
+            {children}
+          </View>
+        </AppearanceProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,6 @@
+import { loadDirectory } from "./startup";
+
+export const retryLoad = loadDirectory;
+
+/** Only a web page has a language of its own to declare. */
+export function declareLanguage(_tag: string): void {}

@@ -1,0 +1,3 @@
+import { loadDirectory } from "./startup";
+
+void loadDirectory();
