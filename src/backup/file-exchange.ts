@@ -5,7 +5,7 @@ export type Delivery =
   | { kind: "downloaded" }
   | { kind: "kept"; location: string };
 
-export interface ChosenFile {
+interface ChosenFile {
   size: number;
   read(): Promise<Uint8Array>;
   /** Frees the copy that the picker made. */

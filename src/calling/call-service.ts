@@ -1,4 +1,4 @@
-export type CallResult = "placed" | "denied" | "unsupported";
+type CallResult = "placed" | "denied" | "unsupported";
 
 export interface CallService {
   /** Calls at once where the platform allows it, asking for permission if it must. */

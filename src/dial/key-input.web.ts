@@ -1,5 +1,5 @@
 import { useFocusEffect } from "expo-router";
-import type { MouseEvent } from "react";
+import type { MouseEvent, SyntheticEvent } from "react";
 import { toLatinDigits } from "@/model/digits";
 import { pressKey } from "./dial-store";
 import { DIGITS, type KeyName } from "./typed-code";
@@ -12,6 +12,8 @@ export function tick(): void {}
 /** A click with no pointer behind it comes from a screen reader, Enter or Space. */
 export function touchlessActivation(activate: () => void) {
   return {
+    // Gesture handler would count Enter as a finger too, and the digit would enter twice.
+    onKeyDownCapture: (event: SyntheticEvent) => event.stopPropagation(),
     onClick(event: MouseEvent) {
       if (event.detail === 0) activate();
     },

@@ -7,6 +7,7 @@ import { appStore, useDirectory } from "@/store/app-store";
 import { saveEntry } from "@/store/plans";
 import { useAction } from "@/ui/use-action";
 import { checkForm, hasChanges, openForm, shownFaults, withValue, type FormSource } from "./form";
+import { useHistoryGuard } from "./use-history-guard";
 
 export function useEntryForm(source: FormSource, focusField: (field: FieldName) => void) {
   const { t } = useTranslation();
@@ -16,7 +17,9 @@ export function useEntryForm(source: FormSource, focusField: (field: FieldName) 
   const [savedId, setSavedId] = useState<string | null>(null);
   const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(savedId === null && hasChanges(form), ({ data }) => setHeldExit(data.action));
+  const isUnsaved = savedId === null && hasChanges(form);
+  usePreventRemove(isUnsaved, ({ data }) => setHeldExit(data.action));
+  useHistoryGuard(isUnsaved && heldExit === null, navigation.goBack);
 
   // After a render, so that the guard above is off. Detail takes the form's place in the stack.
   useEffect(() => {

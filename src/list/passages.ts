@@ -3,7 +3,7 @@ import type { Span } from "@/ui/marked-text";
 import { fold } from "./fold";
 import type { Word } from "./query";
 
-export interface Passage {
+interface Passage {
   text: string;
   marks: Span[];
 }

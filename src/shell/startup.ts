@@ -2,7 +2,7 @@ import { create } from "zustand";
 import { NewerDatabaseError } from "@/storage/storage";
 import { appStore } from "@/store/app-store";
 
-export type LoadFailure = "unreadable" | "newer" | "otherTab";
+type LoadFailure = "unreadable" | "newer" | "otherTab";
 type Startup = "loading" | "ready" | LoadFailure;
 
 export const useStartup = create<Startup>(() => "loading");
