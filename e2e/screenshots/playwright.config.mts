@@ -1,0 +1,3 @@
+import base from "../../playwright.config.mts";
+
+export default { ...base, testDir: "." };
