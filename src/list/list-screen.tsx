@@ -1,6 +1,6 @@
-import { useRef, useState } from "react";
+import { useDeferredValue, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, StyleSheet, useWindowDimensions, type ListRenderItemInfo } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { AddEntrySheets } from "@/contacts/add-entry-sheets";
 import { useAddEntry } from "@/contacts/use-add-entry";
@@ -15,6 +15,8 @@ import type { Searchable } from "./search";
 import { SearchField } from "./search-field";
 import { useFoundEntries } from "./use-found-entries";
 
+const LOWEST_ROW = 68;
+
 // Keyed by place, so that typing refills the rows on screen and does not rebuild them.
 function placeOf(_: Searchable, position: number): string {
   return String(position);
@@ -26,7 +28,10 @@ export function ListScreen() {
   const [query, setQuery] = useState("");
   const [swipedId, setSwipedId] = useState<string | null>(null);
   const [doomed, setDoomed] = useState<SpeedDial | null>(null);
-  const { hits, words, isListEmpty } = useFoundEntries(query);
+  const { found, isListEmpty } = useFoundEntries(query);
+  const lagging = useDeferredValue(found);
+  const { height } = useWindowDimensions();
+  const rowsInView = Math.ceil(height / LOWEST_ROW);
   const addFlow = useAddEntry();
 
   function changeQuery(text: string): void {
@@ -40,6 +45,22 @@ export function ListScreen() {
     setSwipedId(null);
   }
 
+  function renderRow({ item, index }: ListRenderItemInfo<Searchable>) {
+    // Typing shows the top of the list, so the rows below the screen can follow a moment later.
+    const source = index >= rowsInView && query !== "" && lagging.hits[index] ? lagging : found;
+    const { entry, notes } = source.hits[index] ?? item;
+    return (
+      <EntryRow
+        entry={entry}
+        notes={notes}
+        words={source.words}
+        isSwiped={entry.id === swipedId}
+        onSwipe={setSwipedId}
+        onDelete={setDoomed}
+      />
+    );
+  }
+
   const addButton = (
     <Button
       testID="add-entry"
@@ -49,7 +70,7 @@ export function ListScreen() {
       onPress={addFlow.showOptions}
     />
   );
-  const isNoMatch = !isListEmpty || words.length > 0;
+  const isNoMatch = !isListEmpty || found.words.length > 0;
   return (
     <Page>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -57,21 +78,12 @@ export function ListScreen() {
         <SearchField query={query} onChange={changeQuery} />
         <FlatList
           ref={list}
-          data={hits}
+          data={found.hits}
           keyExtractor={placeOf}
-          initialNumToRender={12}
+          initialNumToRender={rowsInView}
           windowSize={3}
           keyboardShouldPersistTaps="handled"
-          renderItem={({ item }) => (
-            <EntryRow
-              entry={item.entry}
-              notes={item.notes}
-              words={words}
-              isSwiped={item.entry.id === swipedId}
-              onSwipe={setSwipedId}
-              onDelete={setDoomed}
-            />
-          )}
+          renderItem={renderRow}
           ListEmptyComponent={
             <Message size="body" tone="muted" style={styles.empty}>
               {isNoMatch ? t("list.noMatch", { query: query.trim() }) : t("add.empty")}

@@ -7,7 +7,7 @@ import { implies, type Word } from "./query";
 export interface Searchable {
   entry: SpeedDial;
   notes: readonly Note[];
-  /** Every searched field, folded, a line each. */
+  /** Every searched field and the phone's digits, folded, a line each. */
   text: string;
 }
 
@@ -24,7 +24,7 @@ const prepared = new WeakMap<SpeedDial, Searchable>();
 function prepare(entry: SpeedDial, notes: readonly Note[]): Searchable {
   const known = prepared.get(entry);
   if (known?.notes === notes) return known;
-  let text = `${entry.name}\n${entry.phone}\n${entry.jobTitle ?? ""}\n${entry.company ?? ""}`;
+  let text = `${entry.name}\n${entry.phoneDigits}\n${entry.phone}\n${entry.jobTitle ?? ""}\n${entry.company ?? ""}`;
   for (const note of notes) text += `\n${note.text}`;
   const searchable = { entry, notes, text: fold(text) };
   prepared.set(entry, searchable);
@@ -32,7 +32,7 @@ function prepare(entry: SpeedDial, notes: readonly Note[]): Searchable {
 }
 
 function keepHaving(hits: readonly Searchable[], { text, digits }: Word): readonly Searchable[] {
-  if (digits === null) return hits.filter((hit) => hit.text.includes(text));
+  if (digits === null || digits === text) return hits.filter((hit) => hit.text.includes(text));
   return hits.filter((hit) => hit.entry.phoneDigits.includes(digits) || hit.text.includes(text));
 }
 

@@ -16,7 +16,9 @@ export function useFoundEntries(query: string) {
   );
 
   const search = useMemo(() => createSearch(directory), [directory]);
-  const words = useMemo(() => parseQuery(query), [query]);
-  const hits = useMemo(() => search(words), [search, words]);
-  return { hits, words, isListEmpty: directory.entries.size === 0 };
+  const found = useMemo(() => {
+    const words = parseQuery(query);
+    return { words, hits: search(words) };
+  }, [search, query]);
+  return { found, isListEmpty: directory.entries.size === 0 };
 }
