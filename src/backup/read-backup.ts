@@ -47,7 +47,11 @@ const dateSchema = z.union([z.iso.datetime({ offset: true, local: true }), z.iso
 /** ISO dates only: 01/02/2027 could be either of two days. */
 function readDate(value: unknown): string | null {
   if (typeof value !== "string") return null;
-  const parsed = dateSchema.safeParse(value.trim().replace(" ", "T"));
+  const spelled = value
+    .trim()
+    .replace(" ", "T")
+    .replace(/([+-]\d\d)(\d\d)$/, "$1:$2");
+  const parsed = dateSchema.safeParse(spelled);
   return parsed.success ? new Date(parsed.data).toJSON() : null;
 }
 
