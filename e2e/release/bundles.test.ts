@@ -32,11 +32,11 @@ test.each(["android", "ios"])("the %s bytecode is under 5.5 MB", (platform) => {
   expect(size).toBeLessThan(5_500_000);
 });
 
-test("of Inter, only the two weights in use are bundled", () => {
+test("only the two fonts in use are bundled", () => {
   const files = Object.values(readJson("assetmap.json")).flatMap((asset) =>
     asset.files.map((file) => basename(file)),
   );
-  expect(files.filter((file) => file.startsWith("Inter")).sort()).toEqual([
+  expect(files.filter((file) => /\.[ot]tf$/.test(file)).sort()).toEqual([
     "Inter_400Regular.ttf",
     "Inter_500Medium.ttf",
   ]);
