@@ -1,15 +1,15 @@
 import type { en } from "./resources/en";
 
-type English = typeof en;
-
-/** A language's strings: every English key, and any further plural forms that it needs. */
-export type Strings = {
+/** Every English key, and any further plural forms that a language needs. */
+export type Translated<English> = {
   [Group in keyof English]: Record<keyof English[Group], string> &
     Partial<Record<`${string}_${Intl.LDMLPluralRule}`, string>>;
 };
 
+export type Strings = Translated<typeof en>;
+
 declare module "i18next" {
   interface CustomTypeOptions {
-    resources: { translation: English };
+    resources: { translation: typeof en };
   }
 }

@@ -1,0 +1,31 @@
+export const app = {
+  common: {
+    back: "Back",
+    call: "Call",
+    cancel: "Cancel",
+    delete: "Delete",
+    edit: "Edit",
+    retry: "Retry",
+    save: "Save",
+    openSettings: "Open settings",
+    openSettingsFailed: "Couldn't open the phone's settings. Open them from the home screen.",
+    saveFailed: "Couldn't save to this device. Your text is still here. Try again.",
+    deleteFailed: "Couldn't delete on this device. Nothing was changed. Try again.",
+  },
+  counts: {
+    entries_one: "{{count}} entry",
+    entries_other: "{{count}} entries",
+    notes_one: "{{count}} note",
+    notes_other: "{{count}} notes",
+    conflicts_one: "{{count}} code conflict",
+    conflicts_other: "{{count}} code conflicts",
+  },
+  tabs: { dial: "Dial", list: "List", settings: "Settings" },
+  settings: {
+    language: "Language",
+    systemLanguage: "System language",
+    languageFailed: "Couldn't save the language on this device. Try again.",
+    about: "About",
+    version: "Version",
+  },
+} as const;

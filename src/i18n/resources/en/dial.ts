@@ -1,0 +1,28 @@
+export const dial = {
+  dial: {
+    prompt: "Type a code",
+    full: "{{limit}} digits at most",
+    clear: "Clear",
+    backspace: "Backspace",
+    exact: "Exact",
+    closest: "Closest",
+    exactLabel: "Call {{name}}, exact match",
+    closestLabel: "Call {{name}}, closest match",
+    exactSpoken: "{{name}}, exact match for {{code}}",
+    closestSpoken: "{{name}}, closest match for {{code}}",
+    rowLabel: "Call {{name}}, code {{code}}",
+    noMatch: "No speed dial matches {{code}}",
+    noMatchSpoken: "Nothing found for {{code}}",
+    create: "Create speed dial for code {{code}}",
+    openDialer: "Open phone dialer",
+    importHint: "New phone? Import a backup",
+    lastCall: "Last call",
+    lastCallLabel: "Last call: {{name}}. Open entry",
+    allNotes: "Show all notes ({{total}})",
+  },
+  calling: {
+    denied: "Allow Phone permission to call in one tap",
+    unsupported: "This device can't place calls",
+    failed: "The call wasn't started. Tap again to retry.",
+  },
+} as const;
