@@ -1,6 +1,6 @@
 // Everything that needs a phone is replaced here, and nothing else is.
-import { PermissionsAndroid } from "react-native";
-import { requestCallPermission, resetPhone } from "./phone";
+import { resetPhone } from "./phone";
+import { resetTelephony } from "./telephony";
 
 function mockPhone() {
   return require("./phone").phone;
@@ -16,7 +16,7 @@ jest.mock("expo-font", () => ({
   useFonts: () => [true, null],
 }));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
-jest.mock("expo-localization", () => ({ useLocales: () => [{ languageTag: "en-US" }] }));
+jest.mock("expo-localization", () => require("./telephony").localization);
 jest.mock("expo-sqlite", () => ({
   openDatabaseAsync: async () => require("@/storage/node-sqlite.testkit").openNodeSqlite(),
 }));
@@ -24,14 +24,13 @@ jest.mock("expo", () => {
   const expo = jest.requireActual("expo");
   function requireOptionalNativeModule(name) {
     if (name !== "DirectCall") return expo.requireOptionalNativeModule(name);
-    return globalThis.lacksCallModule ? null : require("./phone").directCall;
+    return globalThis.lacksCallModule ? null : require("./telephony").directCall;
   }
   return { ...expo, requireOptionalNativeModule };
 });
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),
-  impactAsync: async () => void mockPhone().haptics++,
-  performAndroidHapticsAsync: async () => void mockPhone().haptics++,
+  ...require("./telephony").haptics,
 }));
 jest.mock("expo-contacts/legacy", () => ({
   requestPermissionsAsync: async () => ({ granted: mockPhone().allowsContacts }),
@@ -53,9 +52,9 @@ jest.mock("expo-document-picker", () => ({
 
 // The router's testing library mocks expo-linking itself, so its mock is added to.
 require("expo-router/testing-library");
-Object.assign(require("expo-linking"), require("./phone").linking);
+Object.assign(require("expo-linking"), require("./telephony").linking);
 
 beforeEach(() => {
   resetPhone();
-  jest.spyOn(PermissionsAndroid, "request").mockImplementation(requestCallPermission);
+  resetTelephony();
 });
