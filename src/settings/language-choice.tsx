@@ -3,7 +3,7 @@ import { LANGUAGES, SYSTEM_LANGUAGE } from "@/i18n/languages";
 import { appStore, useDirectory } from "@/store/app-store";
 import { setLanguage } from "@/store/plans";
 import { Choices } from "@/ui/choices";
-import { Message } from "@/ui/message";
+import { FailureMessage } from "@/ui/failure-message";
 import { useAction } from "@/ui/use-action";
 
 export function LanguageChoice() {
@@ -22,7 +22,7 @@ export function LanguageChoice() {
         chosen={saved ?? SYSTEM_LANGUAGE}
         onChoose={choose.run}
       />
-      {choose.hasFailed && <Message>{t("settings.languageFailed")}</Message>}
+      <FailureMessage error={choose.error}>{t("settings.languageFailed")}</FailureMessage>
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { describeFailure } from "@/i18n/describe-failure";
 import { Button, shareRow } from "./button";
 import { Sheet } from "./sheet";
 import { Text } from "./text";
@@ -9,12 +10,20 @@ interface ConfirmSheetProps {
   body: string;
   confirmLabel: string;
   closeLabel?: string;
+  /** What failed, for an `onConfirm` that can fail. The cause and the advice are added. */
+  failureText?: string;
   /** The sheet closes when this succeeds, and shows an error when it rejects. */
   onConfirm(): unknown;
   onClose(): void;
 }
 
-export function ConfirmSheet({ body, confirmLabel, onConfirm, ...sheet }: ConfirmSheetProps) {
+export function ConfirmSheet({
+  body,
+  confirmLabel,
+  failureText,
+  onConfirm,
+  ...sheet
+}: ConfirmSheetProps) {
   const { t } = useTranslation();
   const confirm = useAction(async () => {
     await onConfirm();
@@ -30,10 +39,11 @@ export function ConfirmSheet({ body, confirmLabel, onConfirm, ...sheet }: Confir
       style={shareRow}
     />
   );
+  const whatFailed = failureText ?? t("common.failed");
   return (
     <Sheet
       action={button}
-      error={confirm.hasFailed ? t("common.deleteFailed") : undefined}
+      error={confirm.error ? describeFailure(t, whatFailed, confirm.error) : undefined}
       {...sheet}
     >
       <Text tone="muted">{body}</Text>

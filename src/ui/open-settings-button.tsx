@@ -15,7 +15,7 @@ export function OpenSettingsButton({ variant }: OpenSettingsButtonProps) {
   return (
     <>
       <Button variant={variant} label={t("common.openSettings")} onPress={open.run} />
-      {open.hasFailed && <Message>{t("common.openSettingsFailed")}</Message>}
+      {open.error && <Message>{t("common.openSettingsFailed")}</Message>}
     </>
   );
 }

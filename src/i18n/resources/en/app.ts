@@ -9,8 +9,11 @@ export const app = {
     save: "Save",
     openSettings: "Open settings",
     openSettingsFailed: "Couldn't open the phone's settings. Open them from the home screen.",
-    saveFailed: "Couldn't save to this device. Your text is still here. Try again.",
-    deleteFailed: "Couldn't delete on this device. Nothing was changed. Try again.",
+    saveFailed: "Couldn't save to this device. Your text is still here.",
+    deleteFailed: "Couldn't delete on this device. Nothing was changed.",
+    failed: "That didn't work.",
+    tryAgain: "Try again.",
+    storageFull: "This device's storage is full. Free some space, then try again.",
   },
   counts: {
     entries_one: "{{count}} entry",
@@ -24,7 +27,7 @@ export const app = {
   settings: {
     language: "Language",
     systemLanguage: "System language",
-    languageFailed: "Couldn't save the language on this device. Try again.",
+    languageFailed: "Couldn't save the language on this device.",
     about: "About",
     version: "Version",
   },

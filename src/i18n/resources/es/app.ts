@@ -13,8 +13,12 @@ export const app: Translated<typeof english> = {
     openSettings: "Abrir ajustes",
     openSettingsFailed:
       "No se pudieron abrir los ajustes del teléfono. Ábrelos desde la pantalla de inicio.",
-    saveFailed: "No se pudo guardar en este dispositivo. Tu texto sigue aquí. Inténtalo de nuevo.",
-    deleteFailed: "No se pudo eliminar en este dispositivo. No se cambió nada. Inténtalo de nuevo.",
+    saveFailed: "No se pudo guardar en este dispositivo. Tu texto sigue aquí.",
+    deleteFailed: "No se pudo eliminar en este dispositivo. No se cambió nada.",
+    failed: "No funcionó.",
+    tryAgain: "Inténtalo de nuevo.",
+    storageFull:
+      "El almacenamiento de este dispositivo está lleno. Libera espacio e inténtalo de nuevo.",
   },
   counts: {
     entries_one: "{{count}} entrada",
@@ -31,7 +35,7 @@ export const app: Translated<typeof english> = {
   settings: {
     language: "Idioma",
     systemLanguage: "Idioma del sistema",
-    languageFailed: "No se pudo guardar el idioma en este dispositivo. Inténtalo de nuevo.",
+    languageFailed: "No se pudo guardar el idioma en este dispositivo.",
     about: "Acerca de",
     version: "Versión",
   },

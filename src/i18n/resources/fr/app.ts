@@ -13,9 +13,11 @@ export const app: Translated<typeof english> = {
     openSettings: "Ouvrir les réglages",
     openSettingsFailed:
       "Impossible d’ouvrir les réglages du téléphone. Ouvrez-les depuis l’écran d’accueil.",
-    saveFailed:
-      "Impossible d’enregistrer sur cet appareil. Votre texte est toujours là. Réessayez.",
-    deleteFailed: "Impossible de supprimer sur cet appareil. Rien n’a changé. Réessayez.",
+    saveFailed: "Impossible d’enregistrer sur cet appareil. Votre texte est toujours là.",
+    deleteFailed: "Impossible de supprimer sur cet appareil. Rien n’a changé.",
+    failed: "Cela n’a pas fonctionné.",
+    tryAgain: "Réessayez.",
+    storageFull: "Le stockage de cet appareil est plein. Libérez de l’espace, puis réessayez.",
   },
   counts: {
     entries_one: "{{count}} fiche",
@@ -32,7 +34,7 @@ export const app: Translated<typeof english> = {
   settings: {
     language: "Langue",
     systemLanguage: "Langue du système",
-    languageFailed: "Impossible d’enregistrer la langue sur cet appareil. Réessayez.",
+    languageFailed: "Impossible d’enregistrer la langue sur cet appareil.",
     about: "À propos",
     version: "Version",
   },

@@ -12,8 +12,11 @@ export const app: Translated<typeof english> = {
     save: "Salvar",
     openSettings: "Abrir ajustes",
     openSettingsFailed: "Não foi possível abrir os ajustes do telefone. Abra-os pela tela inicial.",
-    saveFailed: "Não foi possível salvar neste aparelho. Seu texto continua aqui. Tente de novo.",
-    deleteFailed: "Não foi possível excluir neste aparelho. Nada foi alterado. Tente de novo.",
+    saveFailed: "Não foi possível salvar neste aparelho. Seu texto continua aqui.",
+    deleteFailed: "Não foi possível excluir neste aparelho. Nada foi alterado.",
+    failed: "Não deu certo.",
+    tryAgain: "Tente de novo.",
+    storageFull: "O armazenamento deste aparelho está cheio. Libere espaço e tente de novo.",
   },
   counts: {
     entries_one: "{{count}} registro",
@@ -30,7 +33,7 @@ export const app: Translated<typeof english> = {
   settings: {
     language: "Idioma",
     systemLanguage: "Idioma do sistema",
-    languageFailed: "Não foi possível salvar o idioma neste aparelho. Tente de novo.",
+    languageFailed: "Não foi possível salvar o idioma neste aparelho.",
     about: "Sobre",
     version: "Versão",
   },
