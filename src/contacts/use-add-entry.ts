@@ -4,14 +4,17 @@ import { waitForModalExit } from "@/ui/modal-exit";
 import { useAction } from "@/ui/use-action";
 import { pickContact } from "./device-contacts";
 import type { ContactNumber, PickedContact, PickResult } from "./picked-contact";
-import { editPickedContact } from "./prefill";
+import { editPickedContact, type Prefill } from "./prefill";
 
 type Step = Exclude<PickResult["kind"], "picked" | "cancelled"> | "options" | PickedContact;
 
 export type AddEntryFlow = ReturnType<typeof useAddEntry>;
 
-/** The two ways to a new entry. `step` is the sheet that is open; a contact is a choice of number. */
-export function useAddEntry() {
+/**
+ * The two ways to a new entry. `step` is the sheet that is open; a contact is a choice of number.
+ * A form that is already open passes `onPicked`, and is then never navigated away from.
+ */
+export function useAddEntry(onPicked?: (prefill: Prefill) => void) {
   const [step, setStep] = useState<Step | null>(null);
 
   function close(): void {
@@ -20,12 +23,12 @@ export function useAddEntry() {
 
   function addNumber(): void {
     close();
-    router.navigate("/edit");
+    if (!onPicked) router.navigate("/edit");
   }
 
   function chooseNumber(contact: PickedContact, number: ContactNumber | undefined): void {
     close();
-    editPickedContact({ contact, number });
+    (onPicked ?? editPickedContact)({ contact, number });
   }
 
   const pick = useAction(async () => {
