@@ -18,6 +18,10 @@ export function makeEntry(fields: EntryFields, origin: EntryOrigin, updatedAt: s
   };
 }
 
-export function makeNote({ id, speedDialId, text, createdAt }: Omit<Note, "updatedAt">): Note {
-  return { id, speedDialId, text, createdAt, updatedAt: createdAt };
+interface NewNote extends Omit<Note, "isPinned" | "updatedAt"> {
+  isPinned?: boolean;
+}
+
+export function makeNote({ id, speedDialId, text, isPinned = false, createdAt }: NewNote): Note {
+  return { id, speedDialId, text, isPinned, createdAt, updatedAt: createdAt };
 }

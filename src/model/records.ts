@@ -18,8 +18,21 @@ export interface Note {
   id: string;
   speedDialId: string;
   text: string;
+  isPinned: boolean;
   createdAt: string;
   updatedAt: string;
+}
+
+/** Where a note is typed: an entry's field for a new note, or the editor of one of its notes. */
+export interface DraftPlace {
+  /** The note's id for an edit, and the entry's for a new note. */
+  id: string;
+  speedDialId: string;
+}
+
+/** Text that was typed and not saved yet. */
+export interface Draft extends DraftPlace {
+  text: string;
 }
 
 export interface Settings {

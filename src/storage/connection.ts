@@ -3,7 +3,6 @@ export interface Connection {
   execAsync(sql: string): Promise<void>;
   runAsync(sql: string, parameter: string): Promise<unknown>;
   getFirstAsync<Row>(sql: string): Promise<Row | null>;
-  withTransactionAsync(task: () => Promise<void>): Promise<void>;
 }
 
 /** For a query that always gives one row. */
@@ -11,4 +10,22 @@ export async function readRow<Row>(connection: Connection, sql: string): Promise
   const row = await connection.getFirstAsync<Row>(sql);
   if (row === null) throw new Error(`No row from: ${sql}`);
   return row;
+}
+
+/**
+ * On a full disk SQLite rolls back by itself, so ROLLBACK then fails. expo-sqlite's own
+ * `withTransactionAsync` would report that failure in place of the cause.
+ */
+export async function inTransaction(
+  connection: Connection,
+  task: () => Promise<void>,
+): Promise<void> {
+  try {
+    await connection.execAsync("BEGIN");
+    await task();
+    await connection.execAsync("COMMIT");
+  } catch (error) {
+    await Promise.allSettled([connection.execAsync("ROLLBACK")]);
+    throw error;
+  }
 }

@@ -9,7 +9,12 @@ const bob = entryWith("022");
 const gate = noteOn(ana, "gate");
 const dog = noteOn(ana, "dog");
 const desk = noteOn(bob, "desk");
-const START = { entries: [ana, bob], notes: [gate, dog, desk], settings: { language: "fr" } };
+const START = {
+  entries: [ana, bob],
+  notes: [gate, dog, desk],
+  drafts: [],
+  settings: { language: "fr" },
+};
 
 describe.each([
   ["in memory", async () => createMemoryStorage()],
@@ -27,7 +32,12 @@ describe.each([
   });
 
   test("starts empty", async () => {
-    expect(await (await open()).load()).toEqual({ entries: [], notes: [], settings: {} });
+    expect(await (await open()).load()).toEqual({
+      entries: [],
+      notes: [],
+      drafts: [],
+      settings: {},
+    });
   });
 
   test("gives back what was put", async () => {

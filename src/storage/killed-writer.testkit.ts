@@ -6,10 +6,10 @@ import { openSqliteStorage } from "./sqlite-storage";
 
 const [path, size] = process.argv.slice(2);
 const connection = openNodeSqlite(path, (sql) => sql === "BEGIN" && writeSync(1, "begun\n"));
-// A small cache makes uncommitted pages reach the disk.
-connection.database.pragma("cache_size = 50");
 
 void openSqliteStorage(connection).then(async (storage) => {
+  // A small cache makes uncommitted pages reach the disk.
+  connection.database.pragma("cache_size = 50");
   await storage.commit(replaceAllWith(listNamed("new", Number(size))));
   writeSync(1, "committed\n");
   process.stdin.resume();

@@ -5,7 +5,7 @@ interface Row {
 }
 
 interface RowChange<Kind> {
-  deleted: readonly Kind[] | undefined;
+  deleted: readonly Row[] | undefined;
   put: readonly Kind[] | undefined;
 }
 
@@ -18,7 +18,7 @@ function changeRows<Kind extends Row>(rows: Kind[], { deleted = [], put = [] }: 
 
 /** Storage over arrays, with the database's constraints, for tests. */
 export function createMemoryStorage(): Storage {
-  let contents: Contents = { entries: [], notes: [], settings: {} };
+  let contents: Contents = { entries: [], notes: [], drafts: [], settings: {} };
 
   async function commit(change: Change): Promise<void> {
     const deleted = change.deleteAllEntries ? contents.entries : change.deleteEntries;
@@ -35,7 +35,18 @@ export function createMemoryStorage(): Storage {
       throw new Error("A note has no entry");
     }
 
-    contents = { entries, notes, settings: { ...contents.settings, ...change.putSettings } };
+    const places = new Set([...entryIds, ...notes.map((note) => note.id)]);
+    const drafts = changeRows(
+      contents.drafts.filter((draft) => !deletedIds.has(draft.speedDialId)),
+      { deleted: change.deleteDrafts, put: change.putDrafts },
+    ).filter((draft) => places.has(draft.id));
+
+    contents = {
+      entries,
+      notes,
+      drafts,
+      settings: { ...contents.settings, ...change.putSettings },
+    };
   }
 
   return { load: async () => structuredClone(contents), commit };

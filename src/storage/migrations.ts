@@ -1,4 +1,4 @@
-import { readRow, type Connection } from "./connection";
+import { inTransaction, readRow, type Connection } from "./connection";
 import { NewerDatabaseError } from "./storage";
 
 /** Step N takes the schema from version N to N + 1. A released step never changes. */
@@ -25,7 +25,30 @@ const MIGRATIONS = [
    );
    CREATE INDEX Note_speedDialId ON Note (speedDialId);
    CREATE TABLE Setting (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);`,
+
+  // Version 1 ordered notes by date. From here on `position` orders them, so they are copied by date.
+  `ALTER TABLE SpeedDial ADD COLUMN draft TEXT;
+   CREATE TABLE OrderedNote (
+     position INTEGER PRIMARY KEY,
+     id TEXT NOT NULL UNIQUE,
+     speedDialId TEXT NOT NULL REFERENCES SpeedDial (id) ON DELETE CASCADE,
+     text TEXT NOT NULL,
+     isPinned INTEGER NOT NULL DEFAULT 0,
+     createdAt TEXT NOT NULL,
+     updatedAt TEXT NOT NULL,
+     draft TEXT
+   );
+   INSERT INTO OrderedNote (id, speedDialId, text, createdAt, updatedAt)
+     SELECT id, speedDialId, text, createdAt, updatedAt FROM Note ORDER BY createdAt, rowid;
+   DROP TABLE Note;
+   ALTER TABLE OrderedNote RENAME TO Note;
+   CREATE INDEX Note_speedDialId ON Note (speedDialId);
+   CREATE INDEX Note_drafted ON Note (id) WHERE draft IS NOT NULL;
+   CREATE INDEX SpeedDial_drafted ON SpeedDial (id) WHERE draft IS NOT NULL;`,
 ];
+
+// A ceiling, not an allocation. An import that outgrows the cache writes its pages many times over.
+const CACHE_KIB = 65_536;
 
 interface VersionRow {
   user_version: number;
@@ -36,11 +59,13 @@ export async function prepareDatabase(connection: Connection): Promise<void> {
   const { user_version: version } = await readRow<VersionRow>(connection, "PRAGMA user_version");
   if (version > MIGRATIONS.length) throw new NewerDatabaseError(version);
 
-  await connection.execAsync("PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;");
-  if (version === MIGRATIONS.length) return;
-
-  const steps = MIGRATIONS.slice(version).join("\n");
-  await connection.withTransactionAsync(() =>
-    connection.execAsync(`${steps} PRAGMA user_version = ${MIGRATIONS.length};`),
-  );
+  await connection.execAsync(`PRAGMA journal_mode = WAL; PRAGMA cache_size = -${CACHE_KIB};`);
+  if (version < MIGRATIONS.length) {
+    const steps = MIGRATIONS.slice(version).join("\n");
+    await inTransaction(connection, () =>
+      connection.execAsync(`${steps} PRAGMA user_version = ${MIGRATIONS.length};`),
+    );
+  }
+  // Only now, so that one note with an unreadable owner cannot stop a step that copies notes.
+  await connection.execAsync("PRAGMA foreign_keys = ON");
 }

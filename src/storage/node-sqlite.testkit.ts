@@ -20,21 +20,10 @@ export function openNodeSqlite(path = ":memory:", beforeCall = () => {}) {
     };
   }
 
-  const execAsync = call((sql) => void database.exec(sql));
   return {
     database,
-    execAsync,
+    execAsync: call((sql) => void database.exec(sql)),
     runAsync: call((sql, parameter) => database.prepare(sql).run(parameter)),
     getFirstAsync: call((sql) => database.prepare(sql).get() ?? null),
-    async withTransactionAsync(task) {
-      try {
-        await execAsync("BEGIN");
-        await task();
-        await execAsync("COMMIT");
-      } catch (error) {
-        await execAsync("ROLLBACK");
-        throw error;
-      }
-    },
   };
 }

@@ -21,7 +21,8 @@ async function load(path, beforeCall) {
 }
 
 test("a version 1 database opens whole", async () => {
-  expect(await load(copyOfVersion1())).toEqual(expected);
+  const notes = expected.notes.map((note) => ({ ...note, isPinned: false }));
+  expect(await load(copyOfVersion1())).toEqual({ ...expected, notes, drafts: [] });
 });
 
 test("a newer database is refused and left untouched", async () => {
@@ -51,5 +52,5 @@ test("a migration that fails leaves nothing behind, and runs on the next start",
     if (sql === "COMMIT") throw new Error("disk full");
   });
   await expect(failing).rejects.toThrow("disk full");
-  expect(await load(path)).toEqual({ entries: [], notes: [], settings: {} });
+  expect(await load(path)).toEqual({ entries: [], notes: [], drafts: [], settings: {} });
 });

@@ -7,7 +7,7 @@ export function listNamed(name, size) {
   const notes = entries.flatMap((entry) =>
     ["a", "b", "c"].map((text) => noteOn(entry, text.repeat(60))),
   );
-  return { entries, notes, settings: {} };
+  return { entries, notes, drafts: [], settings: {} };
 }
 
 export function replaceAllWith({ entries, notes }) {

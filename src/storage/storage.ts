@@ -1,9 +1,10 @@
-import type { Note, Settings, SpeedDial } from "@/model/records";
+import type { Draft, DraftPlace, Note, Settings, SpeedDial } from "@/model/records";
 
 export interface Contents {
   entries: SpeedDial[];
   /** In the order they were first stored. */
   notes: Note[];
+  drafts: Draft[];
   settings: Settings;
 }
 
@@ -14,6 +15,9 @@ export interface Change {
   putEntries?: readonly SpeedDial[];
   deleteNotes?: readonly Note[];
   putNotes?: readonly Note[];
+  deleteDrafts?: readonly DraftPlace[];
+  /** A draft goes with its note or entry, and one whose note or entry is gone is not stored. */
+  putDrafts?: readonly Draft[];
   putSettings?: Settings;
 }
 

@@ -1,14 +1,14 @@
 import { randomUUID } from "expo-crypto";
+import { useMemo } from "react";
 import { useStore } from "zustand";
-import type { Note, SpeedDial } from "@/model/records";
+import type { Note, SpeedDial, Stamps } from "@/model/records";
 import { openDeviceStorage } from "@/storage/device-storage";
 import { notesOf, type Directory } from "./directory";
 import { createDirectoryStore } from "./directory-store";
 
-export const appStore = createDirectoryStore(openDeviceStorage, {
-  newId: randomUUID,
-  now: () => new Date().toISOString(),
-});
+export const stamps: Stamps = { newId: randomUUID, now: () => new Date().toISOString() };
+
+export const appStore = createDirectoryStore(openDeviceStorage, stamps);
 
 export function useDirectory<Part>(select: (directory: Directory) => Part): Part {
   return useStore(appStore.state, select);
@@ -18,6 +18,11 @@ export function useEntry(id: string | null): SpeedDial | undefined {
   return useDirectory((directory) => (id === null ? undefined : directory.entries.get(id)));
 }
 
+/** As screens show them: the pinned ones and then the rest, each newest first. */
 export function useNotes(entryId: string): readonly Note[] {
-  return useDirectory((directory) => notesOf(directory, entryId));
+  const notes = useDirectory((directory) => notesOf(directory, entryId));
+  return useMemo(() => {
+    const pinned = notes.filter((note) => note.isPinned);
+    return pinned.length === 0 ? notes : pinned.concat(notes.filter((note) => !note.isPinned));
+  }, [notes]);
 }

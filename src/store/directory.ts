@@ -1,55 +1,72 @@
 import { EMPTY_INDEX, updateIndex, type CodeIndex } from "@/model/code-index";
-import type { Note, Settings, SpeedDial } from "@/model/records";
+import type { Draft, DraftPlace, Note, Settings, SpeedDial } from "@/model/records";
 import type { Change, Contents } from "@/storage/storage";
+import { changeItems, itemsOf, type ByEntry } from "./by-entry";
 
-/** Everything the user stored, in memory. Each change gives a new object. */
+/**
+ * Everything the user stored, in memory. A change gives a new directory and leaves this one as it
+ * is. A part that the change did not touch is the same object in both.
+ */
 export interface Directory {
-  entries: ReadonlyMap<string, SpeedDial>;
-  index: CodeIndex;
-  /**
-   * By entry id, newest first. The arrays never change, but the map is handed on and updated in
-   * place, so that a note costs the same at any list size.
-   */
-  notes: Map<string, readonly Note[]>;
-  settings: Settings;
+  readonly entries: ReadonlyMap<string, SpeedDial>;
+  readonly index: CodeIndex;
+  readonly notes: ByEntry<Note>;
+  readonly drafts: ByEntry<Draft>;
+  readonly settings: Settings;
 }
-
-const NO_NOTES: readonly Note[] = [];
 
 export function emptyDirectory(settings: Settings = {}): Directory {
-  return { entries: new Map(), index: EMPTY_INDEX, notes: new Map(), settings };
+  return { entries: new Map(), index: EMPTY_INDEX, notes: [], drafts: [], settings };
 }
 
-export function notesOf(directory: Directory, entryId: string): readonly Note[] {
-  return directory.notes.get(entryId) ?? NO_NOTES;
+/** Newest first, pinned or not. The newest is the one stored last, whatever its date. */
+export function notesOf(directory: Pick<Directory, "notes">, entryId: string): readonly Note[] {
+  return itemsOf(directory.notes, entryId);
 }
 
-export function directoryFrom({ entries, notes, settings }: Contents): Directory {
-  return applyChange(emptyDirectory(settings), { putEntries: entries, putNotes: notes });
+export function noteAt(directory: Pick<Directory, "notes">, place: DraftPlace): Note | undefined {
+  return notesOf(directory, place.speedDialId).find((note) => note.id === place.id);
 }
 
-/** Mirrors in memory a change that storage has committed. `before` must not be used afterwards. */
+export function draftsOf(directory: Directory, entryId: string): readonly Draft[] {
+  return itemsOf(directory.drafts, entryId);
+}
+
+/** A stray space in the field for a new note is stored like any text, but is nothing to lose. */
+export function draftCountOf(directory: Directory, entryId: string): number {
+  const drafts = draftsOf(directory, entryId);
+  return drafts.filter(({ id, text }) => id !== entryId || text.trim() !== "").length;
+}
+
+export function directoryFrom({ entries, notes, drafts, settings }: Contents): Directory {
+  const change = { putEntries: entries, putNotes: notes, putDrafts: drafts };
+  return applyChange(emptyDirectory(settings), change);
+}
+
+/** Mirrors in memory a change that storage has committed. */
 export function applyChange(before: Directory, change: Change): Directory {
+  const { deleteEntries = [], deleteNotes = [], deleteDrafts = [] } = change;
+  const { putNotes = [], putDrafts = [], putSettings } = change;
   const base = change.deleteAllEntries ? emptyDirectory(before.settings) : before;
-  const after = {
-    ...changeEntries(base, change),
-    settings: { ...base.settings, ...change.putSettings },
-  };
-  for (const entry of change.deleteEntries ?? []) after.notes.delete(entry.id);
-  for (const { id, speedDialId } of change.deleteNotes ?? []) {
-    const remaining = notesOf(after, speedDialId).filter((note) => note.id !== id);
-    after.notes.set(speedDialId, remaining);
-  }
-  for (const [entryId, notes] of groupByEntry(change.putNotes ?? [])) {
-    after.notes.set(entryId, mergeNotes(notesOf(after, entryId), notes));
-  }
-  return after;
+  const { entries, index } = changeEntries(base, change);
+  const notes = changeItems(base.notes, {
+    deletedEntries: deleteEntries,
+    deleted: deleteNotes,
+    put: putNotes,
+  });
+  const drafts = changeItems(base.drafts, {
+    deletedEntries: deleteEntries,
+    deleted: [...deleteNotes, ...deleteDrafts],
+    put: putDrafts.filter((draft) => entries.has(draft.id) || noteAt({ notes }, draft)),
+  });
+  const settings = putSettings ? { ...base.settings, ...putSettings } : base.settings;
+  return { entries, index, notes, drafts, settings };
 }
 
 function changeEntries(
   base: Directory,
   { deleteEntries = [], putEntries = [] }: Change,
-): Directory {
+): Pick<Directory, "entries" | "index"> {
   if (deleteEntries.length === 0 && putEntries.length === 0) return base;
   const removed: SpeedDial[] = [];
   for (const { id } of deleteEntries.concat(putEntries)) {
@@ -59,28 +76,5 @@ function changeEntries(
   const entries = new Map(base.entries);
   for (const entry of deleteEntries) entries.delete(entry.id);
   for (const entry of putEntries) entries.set(entry.id, entry);
-  return { ...base, entries, index: updateIndex(base.index, { removed, added: putEntries }) };
-}
-
-function groupByEntry(notes: readonly Note[]): Map<string, Note[]> {
-  const groups = new Map<string, Note[]>();
-  for (const note of notes) {
-    const group = groups.get(note.speedDialId);
-    if (group) group.push(note);
-    else groups.set(note.speedDialId, [note]);
-  }
-  return groups;
-}
-
-function newestFirst(a: Note, b: Note): number {
-  return Number(a.createdAt < b.createdAt) - Number(a.createdAt > b.createdAt);
-}
-
-/** The sort is stable, so of two notes with one time the later stored stays first. */
-function mergeNotes(shown: readonly Note[], put: Note[]): Note[] {
-  if (shown.length === 0) return put.reverse().sort(newestFirst);
-  const byId = new Map(shown.map((note) => [note.id, note]));
-  const added = put.filter((note) => !byId.has(note.id));
-  for (const note of put) if (byId.has(note.id)) byId.set(note.id, note);
-  return [...added.reverse(), ...byId.values()].sort(newestFirst);
+  return { entries, index: updateIndex(base.index, { removed, added: putEntries }) };
 }

@@ -19,7 +19,7 @@ export function directoryOf(people) {
   const notes = entries.flatMap((entry, at) =>
     (people[at].notes ?? []).map((text, age) => noteOn(entry, text, { id: `${at}-${age}` })),
   );
-  return directoryFrom({ entries, notes, settings: {} });
+  return directoryFrom({ entries, notes, drafts: [], settings: {} });
 }
 
 /** The list as a backup holds it. */
