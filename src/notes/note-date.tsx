@@ -10,6 +10,7 @@ interface NoteDateProps extends Pick<TextProps, "style"> {
 export function NoteDate({ note, style }: NoteDateProps) {
   const { t, i18n } = useTranslation();
   const date = formatMoment(note.createdAt, i18n.language);
+  if (date === null) return null;
   return (
     <Text size="caption" tone="muted" style={style}>
       {note.updatedAt === note.createdAt ? date : t("notes.edited", { date })}
