@@ -17,6 +17,7 @@ export const notes = {
     edit: "Edit note",
     delete: "Delete note",
     deleteTitle: "Delete this note?",
+    draft: "Draft",
     edited: "{{date}} · edited",
   },
 } as const;

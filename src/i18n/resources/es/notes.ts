@@ -21,6 +21,7 @@ export const notes: Translated<typeof english> = {
     edit: "Editar nota",
     delete: "Eliminar nota",
     deleteTitle: "¿Eliminar esta nota?",
+    draft: "Borrador",
     edited: "{{date}} · editada",
   },
 };

@@ -21,6 +21,7 @@ export const notes: Translated<typeof english> = {
     edit: "Modifier la note",
     delete: "Supprimer la note",
     deleteTitle: "Supprimer cette note ?",
+    draft: "Brouillon",
     edited: "{{date}} · modifiée",
   },
 };

@@ -21,6 +21,7 @@ export const notes: Translated<typeof english> = {
     edit: "Editar nota",
     delete: "Excluir nota",
     deleteTitle: "Excluir esta nota?",
+    draft: "Rascunho",
     edited: "{{date}} · editada",
   },
 };
