@@ -30,6 +30,7 @@ const config: ExpoConfig = {
       "android.permission.WRITE_EXTERNAL_STORAGE",
     ],
   },
+  experiments: { typedRoutes: true },
   web: { output: "single", favicon: "./assets/icon.png" },
   plugins: [
     ["expo-router", { sitemap: false }],

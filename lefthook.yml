@@ -6,4 +6,4 @@ pre-commit:
     - name: lint
       run: npx oxlint --deny-warnings
     - name: types
-      run: npx tsc
+      run: npm run --silent check:types
