@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, test } from "vitest";
 import { entryWith, noteOn } from "@/model/records.testkit";
 import { createMemoryStorage } from "./memory-storage";
 import { openNodeSqlite } from "./node-sqlite.testkit";
+import { listNamed, replaceAllWith } from "./replace-all.testkit";
 import { openSqliteStorage } from "./sqlite-storage";
 
 const ana = entryWith("22", { name: "Ana", company: "Bakery" });
@@ -72,6 +73,31 @@ describe.each([
     expect((await storage.load()).notes).toEqual([edited, dog, desk]);
   });
 
+  test("keeps a pin", async () => {
+    const pinned = { ...dog, isPinned: true };
+    await storage.commit({ putNotes: [pinned] });
+    expect((await storage.load()).notes).toEqual([gate, pinned, desk]);
+  });
+
+  describe("with a draft of a new note and one of an edit", () => {
+    const fresh = { id: ana.id, speedDialId: ana.id, text: "007" };
+    const edit = { id: gate.id, speedDialId: ana.id, text: "" };
+
+    beforeEach(() => storage.commit({ putDrafts: [fresh, edit] }));
+
+    test.each([
+      ["saving their entry and note", { putEntries: [ana], putNotes: [gate] }, [fresh, edit]],
+      ["ending one", { deleteDrafts: [fresh] }, [edit]],
+      ["deleting the note", { deleteNotes: [gate] }, [fresh]],
+      ["deleting the entry", { deleteEntries: [ana] }, []],
+      ["replacing the entry", { deleteEntries: [ana], putEntries: [ana] }, []],
+      ["storing them too late", { deleteAllEntries: true, putDrafts: [fresh, edit] }, []],
+    ])("%s leaves the right ones", async (_what, change, left) => {
+      await storage.commit(change);
+      expect((await storage.load()).drafts).toEqual(left);
+    });
+  });
+
   test("deletes one note", async () => {
     await storage.commit({ deleteNotes: [dog] });
     expect(await storage.load()).toEqual({ ...START, notes: [gate, desk] });
@@ -103,4 +129,13 @@ describe.each([
     await expect(storage.commit(change)).rejects.toThrow();
     expect(await storage.load()).toEqual(START);
   });
+});
+
+test("SQLite reports a large write's progress, and keeps its rows in order", async () => {
+  const storage = await openSqliteStorage(openNodeSqlite());
+  const list = listNamed("large", 2000);
+  const shares = [];
+  await storage.commit(replaceAllWith(list), (share) => shares.push(share));
+  expect(shares).toEqual([0.25, 0.5, 0.75, 1]);
+  expect(await storage.load()).toEqual(list);
 });

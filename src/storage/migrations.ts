@@ -47,8 +47,13 @@ const MIGRATIONS = [
    CREATE INDEX SpeedDial_drafted ON SpeedDial (id) WHERE draft IS NOT NULL;`,
 ];
 
-// A ceiling, not an allocation. An import that outgrows the cache writes its pages many times over.
-const CACHE_KIB = 65_536;
+const TUNING = [
+  "PRAGMA journal_mode = WAL",
+  // At most 64 MB. An import that outgrows the cache writes its pages many times over.
+  "PRAGMA cache_size = -65536",
+  // Android has no folder for temporary files, and a browser has only a few files to give.
+  "PRAGMA temp_store = MEMORY",
+].join("; ");
 
 interface VersionRow {
   user_version: number;
@@ -59,7 +64,7 @@ export async function prepareDatabase(connection: Connection): Promise<void> {
   const { user_version: version } = await readRow<VersionRow>(connection, "PRAGMA user_version");
   if (version > MIGRATIONS.length) throw new NewerDatabaseError(version);
 
-  await connection.execAsync(`PRAGMA journal_mode = WAL; PRAGMA cache_size = -${CACHE_KIB};`);
+  await connection.execAsync(TUNING);
   if (version < MIGRATIONS.length) {
     const steps = MIGRATIONS.slice(version).join("\n");
     await inTransaction(connection, () =>

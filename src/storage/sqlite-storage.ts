@@ -2,9 +2,11 @@ import { inTransaction, type Connection } from "./connection";
 import { ENTRY_COLUMNS, NOTE_COLUMNS } from "./columns";
 import { loadContents } from "./load-contents";
 import { prepareDatabase } from "./migrations";
-import type { Change, Storage } from "./storage";
+import type { Change, OnProgress, Storage } from "./storage";
 
-// Every call crosses to another thread, so rows travel in bulk, as one JSON text.
+// Every call crosses to another thread, so rows travel in bulk, as JSON. The screen gets its turn
+// between calls.
+const ROWS_A_CALL = 2000;
 
 // INSERT OR REPLACE would cascade an entry's notes away, and move an edited note to the end.
 function putSql(table: string, columns: string[]): string {
@@ -33,22 +35,33 @@ const WRITES = [
   ["putNotes", putSql("Note", Object.keys(NOTE_COLUMNS))],
   ["deleteDrafts", ...setDraftSql("NULL")],
   ["putDrafts", ...setDraftSql("value ->> 'text'")],
-  ["putSettings", "INSERT OR REPLACE INTO Setting SELECT key, value FROM json_each(?)"],
 ] satisfies [keyof Change, ...string[]][];
+
+const PUT_SETTINGS = "INSERT OR REPLACE INTO Setting SELECT key, value FROM json_each(?)";
 
 export async function openSqliteStorage(connection: Connection): Promise<Storage> {
   await prepareDatabase(connection);
 
-  function commit(change: Change): Promise<void> {
-    return inTransaction(connection, async () => {
-      if (change.deleteAllEntries) await connection.execAsync("DELETE FROM SpeedDial");
-      for (const [part, ...statements] of WRITES) {
-        if (!change[part]) continue;
-        const rows = JSON.stringify(change[part]);
-        for (const sql of statements) await connection.runAsync(sql, rows);
+  async function write(change: Change, onProgress?: OnProgress): Promise<void> {
+    const total = WRITES.reduce((sum, [part]) => sum + (change[part]?.length ?? 0), 0);
+    let sent = 0;
+    if (change.deleteAllEntries) await connection.execAsync("DELETE FROM SpeedDial");
+    for (const [part, ...statements] of WRITES) {
+      const rows = change[part] ?? [];
+      for (let from = 0; from < rows.length; from += ROWS_A_CALL) {
+        const slice = rows.slice(from, from + ROWS_A_CALL);
+        const json = JSON.stringify(slice);
+        for (const sql of statements) await connection.runAsync(sql, json);
+        sent += slice.length;
+        onProgress?.(sent / total);
       }
-    });
+    }
+    if (change.putSettings)
+      await connection.runAsync(PUT_SETTINGS, JSON.stringify(change.putSettings));
   }
 
-  return { load: () => loadContents(connection), commit };
+  return {
+    load: () => loadContents(connection),
+    commit: (change, onProgress) => inTransaction(connection, () => write(change, onProgress)),
+  };
 }

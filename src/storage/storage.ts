@@ -21,11 +21,14 @@ export interface Change {
   putSettings?: Settings;
 }
 
+/** Hears the share of a change's rows that is written so far, up to 1. */
+export type OnProgress = (fraction: number) => void;
+
 /** Calls must not overlap: they share one connection. The store queues them. */
 export interface Storage {
   load(): Promise<Contents>;
   /** Stores all of the change, or rejects and stores none of it. */
-  commit(change: Change): Promise<void>;
+  commit(change: Change, onProgress?: OnProgress): Promise<void>;
 }
 
 export class NewerDatabaseError extends Error {

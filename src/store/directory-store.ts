@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Stamps } from "@/model/records";
-import type { Change, Storage } from "@/storage/storage";
+import type { Change, OnProgress, Storage } from "@/storage/storage";
 import { applyChange, directoryFrom, emptyDirectory, type Directory } from "./directory";
 
 /** Works out a change from the directory as it is when its turn comes. It may throw. */
@@ -14,7 +14,7 @@ export interface DirectoryStore {
   /** Opens storage and loads all of it. */
   open(): Promise<void>;
   /** Memory changes only after storage has committed, so a rejection leaves both as they were. */
-  write<Planned extends Change>(plan: Plan<Planned>): Promise<Planned>;
+  write<Planned extends Change>(plan: Plan<Planned>, onProgress?: OnProgress): Promise<Planned>;
 }
 
 export function createDirectoryStore(
@@ -39,11 +39,15 @@ export function createDirectoryStore(
     });
   }
 
-  function write<Planned extends Change>(plan: Plan<Planned>): Promise<Planned> {
+  function write<Planned extends Change>(
+    plan: Plan<Planned>,
+    onProgress?: OnProgress,
+  ): Promise<Planned> {
     return inTurn(async () => {
       if (!storage) throw new Error("The store is not open");
       const change = plan(state.getState(), stamps);
-      await storage.commit(change);
+      if (Object.keys(change).length === 0) return change;
+      await storage.commit(change, onProgress);
       state.setState(applyChange(state.getState(), change), true);
       return change;
     });

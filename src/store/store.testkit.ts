@@ -25,7 +25,11 @@ export function directoryOf(people) {
 /** The list as a backup holds it. */
 export function listed(directory) {
   return inListOrder(directory.index).map(({ id, code, name, phone, jobTitle, company }) => {
-    const notes = notesOf(directory, id).map(({ text, createdAt }) => ({ text, createdAt }));
+    const notes = notesOf(directory, id).map(({ text, createdAt, isPinned }) => ({
+      text,
+      createdAt,
+      ...(isPinned && { pinned: true }),
+    }));
     return { code, name, phone, jobTitle, company, notes };
   });
 }
