@@ -1,4 +1,4 @@
-import { mkdtempSync } from "node:fs";
+import { copyFileSync, mkdtempSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import Database from "better-sqlite3";
@@ -26,4 +26,12 @@ export function openNodeSqlite(path = ":memory:", beforeCall = () => {}) {
     runAsync: call((sql, parameter) => database.prepare(sql).run(parameter)),
     getFirstAsync: call((sql) => database.prepare(sql).get() ?? null),
   };
+}
+
+/** The path of a copy of a released database, after `sql` has run on it. */
+export function copyOfFixture(version, sql = "") {
+  const path = scratchDatabasePath();
+  copyFileSync(`src/storage/fixtures/version-${version}.db`, path);
+  openNodeSqlite(path).database.exec(sql).close();
+  return path;
 }
