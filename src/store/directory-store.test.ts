@@ -3,7 +3,7 @@ import { entryWith } from "@/model/records.testkit";
 import { createMemoryStorage } from "@/storage/memory-storage";
 import { notesOf } from "./directory";
 import { createDirectoryStore } from "./directory-store";
-import { addNote, editNote, saveEntry } from "./plans";
+import { addNote, deleteEntry, deleteNote, editNote, pinNote, saveEntry } from "./plans";
 import { listed, openStore } from "./store.testkit";
 
 function newEntry(code, more = {}) {
@@ -62,4 +62,51 @@ test("a note counts as edited only when its text changed", async () => {
   expect(notesOf(store.state.getState(), id)).toEqual([note]);
   await store.write(editNote(note, "door"));
   expect(notesOf(store.state.getState(), id)).toEqual([{ ...note, text: "door", updatedAt: now }]);
+});
+
+async function storeWithNote(now?) {
+  const store = await openStore(createMemoryStorage(), now);
+  const [entry] = (await store.write(newEntry("1"))).putEntries;
+  const [note] = (await store.write(addNote(entry.id, "gate"))).putNotes;
+  return { store, entry, note, notes: () => notesOf(store.state.getState(), entry.id) };
+}
+
+test("a new note goes first when the clock was set back, after a restart too", async () => {
+  let now = "2036-01-01T00:00:00.000Z";
+  const { store, entry, notes } = await storeWithNote(() => now);
+  now = "2027-01-01T00:00:00.000Z";
+  await store.write(addNote(entry.id, "parcel"));
+  expect(notes()).toMatchObject([{ text: "parcel" }, { text: "gate" }]);
+  await store.open();
+  expect(notes()).toMatchObject([{ text: "parcel" }, { text: "gate" }]);
+});
+
+test("a pin and an edit made from one view of a note both hold", async () => {
+  const { store, note, notes } = await storeWithNote();
+  await Promise.all([store.write(pinNote(note, true)), store.write(editNote(note, "door"))]);
+  expect(notes()).toMatchObject([{ text: "door", isPinned: true }]);
+  await store.write(pinNote(note, false));
+  expect(notes()).toMatchObject([{ text: "door", isPinned: false }]);
+});
+
+test("a late pin or edit does not bring a deleted note back", async () => {
+  const { store, note, notes } = await storeWithNote();
+  const plans = [deleteNote(note), pinNote(note, true), editNote(note, "door")];
+  await Promise.all(plans.map((plan) => store.write(plan)));
+  expect(notes()).toEqual([]);
+});
+
+test("a directory stays as it was through later changes", async () => {
+  const { store, entry, note } = await storeWithNote();
+  const before = store.state.getState();
+  const plans = [
+    addNote(entry.id, "dog"),
+    editNote(note, "x"),
+    deleteNote(note),
+    deleteEntry(entry),
+  ];
+  for (const plan of plans) {
+    await store.write(plan);
+    expect(notesOf(before, entry.id)).toEqual([note]);
+  }
 });

@@ -1,6 +1,7 @@
 import { makeEntry, makeNote } from "@/model/new-records";
-import type { EntryFields, Note, SpeedDial } from "@/model/records";
+import type { DraftPlace, EntryFields, Note, SpeedDial } from "@/model/records";
 import type { Change } from "@/storage/storage";
+import { noteAt } from "./directory";
 import type { Plan } from "./directory-store";
 
 export interface EntrySave {
@@ -38,9 +39,21 @@ export function addNote(speedDialId: string, text: string): Plan {
   });
 }
 
-export function editNote(note: Note, text: string): Plan {
-  return (_, { now }) =>
-    text === note.text ? {} : { putNotes: [{ ...note, text, updatedAt: now() }] };
+// These start from the note as it is at their turn: an older copy would undo a pin, or a delete.
+
+export function editNote(place: DraftPlace, text: string): Plan {
+  return (directory, { now }) => {
+    const note = noteAt(directory, place);
+    if (!note || note.text === text) return {};
+    return { putNotes: [{ ...note, text, updatedAt: now() }] };
+  };
+}
+
+export function pinNote(shown: Note, isPinned: boolean): Plan {
+  return (directory) => {
+    const note = noteAt(directory, shown);
+    return note ? { putNotes: [{ ...note, isPinned }] } : {};
+  };
 }
 
 export function deleteNote(note: Note): Plan {
