@@ -1,11 +1,14 @@
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import Check from "lucide-react-native/icons/check";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
 import Delete from "lucide-react-native/icons/delete";
 import Grip from "lucide-react-native/icons/grip";
 import Menu from "lucide-react-native/icons/menu";
 import Pencil from "lucide-react-native/icons/pencil";
 import Phone from "lucide-react-native/icons/phone";
+import Pin from "lucide-react-native/icons/pin";
 import Plus from "lucide-react-native/icons/plus";
 import Settings2 from "lucide-react-native/icons/settings-2";
 import Trash from "lucide-react-native/icons/trash";
@@ -22,11 +25,15 @@ const GLYPHS = {
   call: Phone,
   chosen: Check,
   clear: X,
+  collapse: ChevronUp,
   delete: Trash,
   dial: Grip,
   edit: Pencil,
+  expand: ChevronDown,
   list: Menu,
   open: ChevronRight,
+  pin: Pin,
+  pinned: Pin,
   settings: Settings2,
 };
 
@@ -43,10 +50,12 @@ const KEEP_SIZE = { flexShrink: 0 };
 export const Icon = memo(function Icon({ name, tone = "muted", size = 22 }: IconProps) {
   const Glyph = GLYPHS[name];
   const scaled = Math.round(size * Math.min(useTextScale(), PINNED_SCALE));
+  const color = useColors()[tone];
   return (
     <Glyph
       aria-hidden
-      color={useColors()[tone]}
+      color={color}
+      fill={name === "pinned" ? color : "none"}
       size={scaled}
       strokeWidth={1.75}
       style={KEEP_SIZE}
