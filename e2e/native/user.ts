@@ -27,8 +27,9 @@ export async function launchWith(entries) {
   await wait();
 }
 
-async function tap(element) {
-  fireEvent.press(element);
+export async function tap(element) {
+  // With no position, as Pressability passes on a screen reader's click.
+  fireEvent.press(element, { nativeEvent: {} });
   // In steps, since each can open a sheet that then has its own wait.
   for (let step = 0; step < 4; step++) await wait(700);
 }

@@ -1,4 +1,5 @@
 import { readFile } from "node:fs/promises";
+import { paceClicks } from "./pace.mts";
 import { backupOf } from "./samples.mts";
 
 function recordCalls() {
@@ -13,6 +14,7 @@ function recordCalls() {
 /** Uses the browser build as a person would. */
 export async function driveApp(page, url) {
   await page.addInitScript(recordCalls);
+  await paceClicks(page);
   const devtools = await page.context().newCDPSession(page);
 
   const app = {
