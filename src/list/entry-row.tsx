@@ -10,8 +10,8 @@ import { PINNED_SCALE, space } from "@/ui/theme";
 import { Touchable } from "@/ui/touchable";
 import { useSteadyTap } from "@/ui/use-steady-tap";
 import { passagesFor } from "./passages";
-import type { Word } from "./query";
-import type { Searchable } from "./search";
+import type { Word } from "@/search/query";
+import type { Searchable } from "@/search/search";
 import { SwipeToDelete } from "./swipe-to-delete";
 
 interface EntryRowProps extends Pick<Searchable, "entry" | "notes"> {

@@ -11,7 +11,7 @@ import { Message } from "@/ui/message";
 import { Header, Page } from "@/ui/page";
 import { space } from "@/ui/theme";
 import { EntryRow } from "./entry-row";
-import type { Searchable } from "./search";
+import type { Searchable } from "@/search/search";
 import { SearchField } from "./search-field";
 import { useFoundEntries } from "./use-found-entries";
 

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { entryWith, noteOn } from "@/model/records.testkit";
 import { passagesFor } from "./passages";
-import { parseQuery } from "./query";
+import { parseQuery } from "@/search/query";
 
 function bracket({ text, marks }) {
   return marks

@@ -1,7 +1,8 @@
 import type { Note, SpeedDial } from "@/model/records";
 import type { Span } from "@/ui/marked-text";
-import { fold } from "./fold";
-import type { Word } from "./query";
+import { fold } from "@/search/fold";
+import { locate } from "@/search/marks";
+import type { Word } from "@/search/query";
 
 interface Passage {
   text: string;
@@ -17,23 +18,6 @@ export interface RowPassages {
 
 const LEAD = 16;
 const EXCERPT_LENGTH = 120;
-
-/** Where `needle` first stands in `text` once folded, in the original's offsets. */
-function locate(text: string, needle: string): Span | null {
-  const from = fold(text).indexOf(needle);
-  if (from < 0) return null;
-  const span = { start: 0, end: 0 };
-  let spelled = 0;
-  for (const character of text) {
-    const width = fold(character).length;
-    // A loose accent has no width, and stays with the letter before it.
-    if (spelled >= from + needle.length && width > 0) break;
-    if (spelled <= from && width > 0) span.start = span.end;
-    spelled += width;
-    span.end += character.length;
-  }
-  return span;
-}
 
 function mark(text: string, words: Word[]): Passage {
   return { text, marks: words.flatMap((word) => locate(text, word.text) ?? []) };

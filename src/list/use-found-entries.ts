@@ -1,8 +1,8 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useMemo, useState } from "react";
 import { appStore } from "@/store/app-store";
-import { parseQuery } from "./query";
-import { createSearch } from "./search";
+import { parseQuery } from "@/search/query";
+import { createSearch } from "@/search/search";
 
 export function useFoundEntries(query: string) {
   const [directory, setDirectory] = useState(appStore.state.getState);
