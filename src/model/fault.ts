@@ -4,7 +4,7 @@ export type Fault =
   | { kind: "codeTooLong" | "phoneTooLong" | "phoneTooShort"; limit: number }
   | { kind: "textTooLong"; limit: number; length: number }
   | { kind: "phoneCharacter"; character: string }
-  | { kind: "phonePlus" }
+  | { kind: "phonePlus" | "phoneSeveral" }
   | { kind: "codeTaken"; code: string; name: string };
 
 export type Checked<Value, Reason = Fault> =

@@ -19,6 +19,7 @@ export const entries = {
     phoneTooShort: "A phone number needs at least {{limit}} digits",
     phoneTooLong: "Too long: a phone number can have at most {{limit}} characters",
     phoneCharacter: "A phone number can't contain “{{character}}”",
+    phoneSeveral: "This is more than one number. Keep only one",
     phonePlus: "A phone number can have “+” only at the start",
   },
   list: {

@@ -22,6 +22,7 @@ export const entries: Translated<typeof english> = {
     phoneTooShort: "Un número necesita al menos {{limit}} dígitos",
     phoneTooLong: "Demasiado largo: un número puede tener como máximo {{limit}} caracteres",
     phoneCharacter: "Un número no puede contener «{{character}}»",
+    phoneSeveral: "Aquí hay más de un número. Deja solo uno",
     phonePlus: "Un número solo puede llevar «+» al principio",
   },
   list: {

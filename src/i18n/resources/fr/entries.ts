@@ -22,6 +22,7 @@ export const entries: Translated<typeof english> = {
     phoneTooShort: "Un numéro compte au moins {{limit}} chiffres",
     phoneTooLong: "Trop long : un numéro compte au plus {{limit}} caractères",
     phoneCharacter: "Un numéro ne peut pas contenir « {{character}} »",
+    phoneSeveral: "Il y a plusieurs numéros. N’en gardez qu’un",
     phonePlus: "Le « + » ne peut figurer qu’au début du numéro",
   },
   list: {

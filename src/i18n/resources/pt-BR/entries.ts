@@ -22,6 +22,7 @@ export const entries: Translated<typeof english> = {
     phoneTooShort: "Um número precisa de pelo menos {{limit}} dígitos",
     phoneTooLong: "Longo demais: um número pode ter no máximo {{limit}} caracteres",
     phoneCharacter: "Um número não pode conter “{{character}}”",
+    phoneSeveral: "Há mais de um número aqui. Deixe só um",
     phonePlus: "Um número só pode ter “+” no início",
   },
   list: {
