@@ -1,9 +1,11 @@
-import type { ExistingContact } from "expo-contacts/legacy";
-import { digitsOf } from "@/model/digits";
+import type { ExistingContact, PhoneNumber } from "expo-contacts/legacy";
+import { isSameNumber } from "@/model/numbering";
 import { splitExtension, type SplitNumber } from "@/model/phone";
-import { tidyText } from "@/model/text";
+import { tidyLabel } from "@/model/text";
+import { nameOf } from "./contact-name";
 
 export interface ContactNumber extends SplitNumber {
+  /** Empty when it has none. */
   label: string;
 }
 
@@ -22,31 +24,42 @@ export type PickResult =
 
 type SystemContact = Pick<ExistingContact, "id"> & Partial<ExistingContact>;
 
-function identityOf({ phone, extension }: SplitNumber): string {
-  const isPlain = /^[\d+() -]*$/.test(phone);
-  const number = isPlain ? `${phone.includes("+") ? "+" : ""}${digitsOf(phone)}` : phone;
-  return `${number},${extension}`;
+const ANDROID_NO_LABEL = "unknown";
+
+function copyNumber({ number, digits, label }: PhoneNumber): ContactNumber {
+  return {
+    ...splitExtension(number ?? digits ?? ""),
+    label: label === ANDROID_NO_LABEL ? "" : tidyLabel(label ?? ""),
+  };
 }
 
-export function copyContact(contact: SystemContact): PickedContact {
-  const numbers = new Map<string, ContactNumber>();
-  for (const { number, digits, label } of contact.phoneNumbers ?? []) {
-    const split = splitExtension(number ?? digits ?? "");
-    if (split.phone === "" || numbers.has(identityOf(split))) continue;
-    // iOS wraps its built-in labels as _$!<Mobile>!$_.
-    numbers.set(identityOf(split), {
-      ...split,
-      label: (label ?? "").replace(/^_\$!<(.*)>!\$_$/, "$1"),
-    });
+/** Messengers store a contact's number again, each in its own form. */
+function withoutRepeats(numbers: ContactNumber[], region: string | null): ContactNumber[] {
+  const offered: ContactNumber[] = [];
+  for (const number of numbers) {
+    const first = offered.find(
+      ({ phone, extension }) =>
+        extension === number.extension && isSameNumber(phone, number.phone, region),
+    );
+    if (!first) {
+      offered.push({ ...number });
+      continue;
+    }
+    first.label ||= number.label;
+    // The form with the country code also works abroad.
+    if (number.phone.includes("+") && !first.phone.includes("+")) first.phone = number.phone;
   }
+  return offered;
+}
 
-  const company = tidyText(contact.company ?? "");
-  const nameParts = [contact.firstName, contact.middleName, contact.lastName].filter(Boolean);
+/** `region` is the phone's, in which numbers with no country code are read. */
+export function copyContact(contact: SystemContact, region: string | null): PickedContact {
+  const numbers = (contact.phoneNumbers ?? []).map(copyNumber).filter(({ phone }) => phone !== "");
   return {
     id: contact.id,
-    name: tidyText(contact.name ?? "") || tidyText(nameParts.join(" ")) || company,
-    jobTitle: tidyText(contact.jobTitle ?? ""),
-    company,
-    numbers: [...numbers.values()],
+    name: nameOf(contact),
+    jobTitle: tidyLabel(contact.jobTitle ?? ""),
+    company: tidyLabel(contact.company ?? ""),
+    numbers: withoutRepeats(numbers, region),
   };
 }
