@@ -5,6 +5,7 @@ import { OpenSettingsButton } from "@/ui/open-settings-button";
 import { Sheet } from "@/ui/sheet";
 import { Text } from "@/ui/text";
 import { Touchable } from "@/ui/touchable";
+import { describeLabel } from "./number-label";
 import type { AddEntryFlow } from "./use-add-entry";
 
 interface FlowProps {
@@ -35,10 +36,11 @@ export function AddEntrySheets({ flow }: FlowProps) {
   const { t } = useTranslation();
   const { step } = flow;
   if (step === null) return null;
+  const closing = { onClose: flow.close, onExit: flow.onSheetExit };
 
   if (step === "options") {
     return (
-      <Sheet key="options" title={t("add.title")} onClose={flow.close}>
+      <Sheet key="options" title={t("add.title")} {...closing}>
         <AddButtons flow={flow} />
       </Sheet>
     );
@@ -46,16 +48,17 @@ export function AddEntrySheets({ flow }: FlowProps) {
 
   if (typeof step === "string") {
     return (
-      <Sheet key="explanation" title={t("add.pick")} onClose={flow.close}>
+      <Sheet key="explanation" title={t("add.pick")} {...closing}>
         <Text>{t(`add.${step}`)}</Text>
         <Button variant="filled" label={t("add.manually")} onPress={flow.addNumber} />
         {step === "denied" && <OpenSettingsButton variant="outlined" />}
+        {step === "failed" && <Button label={t("common.retry")} onPress={flow.pick.run} />}
       </Sheet>
     );
   }
 
   return (
-    <Sheet key="numbers" title={t("add.chooseNumber")} onClose={flow.close}>
+    <Sheet key="numbers" title={t("add.chooseNumber")} {...closing}>
       <Text tone="muted">{step.name}</Text>
       <Card>
         {step.numbers.map((number, position) => (
@@ -65,9 +68,11 @@ export function AddEntrySheets({ flow }: FlowProps) {
             style={rowPadding}
           >
             <Text digits>{[number.phone, number.extension].filter(Boolean).join(", ")}</Text>
-            <Text size="caption" tone="muted">
-              {number.label}
-            </Text>
+            {number.label ? (
+              <Text size="label" tone="muted">
+                {describeLabel(t, number.label)}
+              </Text>
+            ) : null}
           </Touchable>
         ))}
       </Card>

@@ -1,12 +1,17 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { waitForModalExit } from "@/ui/modal-exit";
 import { useAction } from "@/ui/use-action";
 import { pickContact } from "./device-contacts";
 import type { ContactNumber, PickedContact, PickResult } from "./picked-contact";
 import { editPickedContact, type Prefill } from "./prefill";
 
 type Step = Exclude<PickResult["kind"], "picked" | "cancelled"> | "options" | PickedContact;
+
+interface OpenSheet {
+  step: Step;
+  /** It is making way for the contact picker. */
+  isLeaving?: boolean;
+}
 
 export type AddEntryFlow = ReturnType<typeof useAddEntry>;
 
@@ -15,10 +20,10 @@ export type AddEntryFlow = ReturnType<typeof useAddEntry>;
  * A form that is already open passes `onPicked`, and is then never navigated away from.
  */
 export function useAddEntry(onPicked?: (prefill: Prefill) => void) {
-  const [step, setStep] = useState<Step | null>(null);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
 
   function close(): void {
-    setStep(null);
+    setSheet(null);
   }
 
   function addNumber(): void {
@@ -31,18 +36,29 @@ export function useAddEntry(onPicked?: (prefill: Prefill) => void) {
     (onPicked ?? editPickedContact)({ contact, number });
   }
 
-  const pick = useAction(async () => {
+  const picker = useAction(async () => {
     close();
-    if (step) await waitForModalExit();
     const result = await pickContact().catch((): PickResult => ({ kind: "failed" }));
     if (result.kind === "cancelled") return;
-    if (result.kind !== "picked") return setStep(result.kind);
+    if (result.kind !== "picked") return setSheet({ step: result.kind });
 
     const { contact } = result;
     if (contact.numbers.length < 2) return chooseNumber(contact, contact.numbers[0]);
-    await waitForModalExit();
-    setStep(contact);
+    setSheet({ step: contact });
   });
 
-  return { step, pick, addNumber, chooseNumber, close, showOptions: () => setStep("options") };
+  function pick(): void {
+    if (sheet) setSheet({ ...sheet, isLeaving: true });
+    else void picker.run();
+  }
+
+  return {
+    step: sheet?.step ?? null,
+    pick: { run: pick, isPending: picker.isPending },
+    onSheetExit: sheet?.isLeaving ? picker.run : undefined,
+    showOptions: () => setSheet({ step: "options" }),
+    addNumber,
+    chooseNumber,
+    close,
+  };
 }

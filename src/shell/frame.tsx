@@ -1,9 +1,9 @@
 import type { PropsWithChildren } from "react";
-import { View } from "react-native";
 import { SystemBars } from "react-native-edge-to-edge";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { AppearanceProvider } from "@/ui/appearance";
+import { TouchLayer } from "@/ui/touch/controls";
 
 const FILL = { flex: 1 };
 
@@ -14,9 +14,9 @@ export function Frame({ children }: PropsWithChildren) {
       <KeyboardProvider preload={false}>
         <AppearanceProvider>
           <SystemBars style="auto" />
-          <View role="main" style={FILL}>
+          <TouchLayer role="main" style={FILL}>
             {children}
-          </View>
+          </TouchLayer>
         </AppearanceProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

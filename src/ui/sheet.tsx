@@ -1,13 +1,13 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { CapTextScale, themedStyles } from "./appearance";
+import { CapTextScale, useTextScale } from "./appearance";
 import { Button, ButtonRow, shareRow } from "./button";
 import { Message } from "./message";
-import { Settling } from "./settling";
+import { SheetFrame } from "./sheet-frame";
 import { Text } from "./text";
-import { COLUMN_WIDTH, PINNED_SCALE, radius, space } from "./theme";
+import { PINNED_SCALE, space } from "./theme";
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -16,109 +16,84 @@ interface SheetProps extends PropsWithChildren {
   action?: ReactNode;
   /** Pinned above the buttons, where it cannot be scrolled out of sight. */
   error?: string;
+  /** Pinned above the buttons too: what they would do. */
+  footnote?: string;
   /** Work that cannot be cancelled is running: it is named, and the sheet stays. */
   pendingLabel?: string;
   onClose(): void;
+  /** For opening a system picker: once this is given the sheet leaves, and then calls it. */
+  onExit?(): void;
 }
 
-/** Open for as long as it is mounted. The title and buttons stay put while the body scrolls. */
-export function Sheet({
-  title,
-  closeLabel,
-  action,
-  error,
-  pendingLabel,
-  children,
-  ...props
-}: SheetProps) {
+/** In a lower window, at the usual text size, a pinned title would leave the body too little. */
+const ROOMY_HEIGHT = 420;
+
+function useIsRoomy(): boolean {
+  const { top, bottom } = useSafeAreaInsets();
+  const scale = Math.min(useTextScale(), PINNED_SCALE);
+  return useWindowDimensions().height - top - bottom >= ROOMY_HEIGHT * scale;
+}
+
+/** Open for as long as it is mounted. The buttons stay put while the body scrolls. */
+export function Sheet({ title, error, footnote, pendingLabel, children, ...props }: SheetProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const isRoomy = useIsRoomy();
 
   function onClose(): void {
     if (!pendingLabel) props.onClose();
   }
 
+  const heading = (
+    <CapTextScale at={PINNED_SCALE}>
+      <Text
+        role="heading"
+        aria-level={2}
+        size="lead"
+        weight="medium"
+        numberOfLines={isRoomy ? 4 : undefined}
+        style={isRoomy && styles.pinned}
+      >
+        {title}
+      </Text>
+    </CapTextScale>
+  );
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <Settling style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
-        <View
-          onAccessibilityEscape={onClose}
-          style={[styles.sheet, { paddingBottom: insets.bottom + space.lg }]}
-        >
-          <CapTextScale at={PINNED_SCALE}>
-            <Text
-              role="heading"
-              aria-level={2}
-              size="lead"
-              weight="medium"
-              numberOfLines={4}
-              style={styles.inset}
-            >
-              {title}
-            </Text>
-          </CapTextScale>
-          <ScrollView
-            tabIndex={0}
-            style={styles.body}
-            contentContainerStyle={[styles.inset, styles.content]}
-          >
-            {children}
-          </ScrollView>
-          <View style={[styles.inset, styles.content]}>
-            <CapTextScale at={PINNED_SCALE}>
-              {error ? <Message>{error}</Message> : null}
-              {pendingLabel ? <Message tone="muted">{pendingLabel}</Message> : null}
-              <ButtonRow>
-                <Button
-                  label={closeLabel ?? t("common.cancel")}
-                  pending={Boolean(pendingLabel)}
-                  onPress={onClose}
-                  style={shareRow}
-                />
-                {action}
-              </ButtonRow>
-            </CapTextScale>
-          </View>
-        </View>
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-      </Settling>
-    </Modal>
+    <SheetFrame label={title} isRoomy={isRoomy} onClose={onClose} onExit={props.onExit}>
+      {isRoomy && heading}
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        style={styles.body}
+        contentContainerStyle={styles.content}
+      >
+        {!isRoomy && heading}
+        {children}
+      </ScrollView>
+      <View style={styles.pinned}>
+        <CapTextScale at={isRoomy ? PINNED_SCALE : 1}>
+          {error ? <Message>{error}</Message> : null}
+          {pendingLabel ? <Message tone="muted">{pendingLabel}</Message> : null}
+          {footnote ? <Text size="label">{footnote}</Text> : null}
+        </CapTextScale>
+        <CapTextScale at={PINNED_SCALE}>
+          <ButtonRow>
+            <Button
+              label={props.closeLabel ?? t("common.cancel")}
+              pending={Boolean(pendingLabel)}
+              onPress={onClose}
+              style={shareRow}
+            />
+            {props.action}
+          </ButtonRow>
+        </CapTextScale>
+      </View>
+    </SheetFrame>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  scrim: {
-    flex: 1,
-    justifyContent: "flex-end",
-    alignItems: "center",
-    backgroundColor: colors.scrim,
-  },
-  sheet: {
-    zIndex: 1,
-    flexShrink: 1,
-    width: "100%",
-    maxWidth: COLUMN_WIDTH,
-    gap: space.lg,
-    paddingTop: space.xl,
-    backgroundColor: colors.page,
-    borderTopLeftRadius: radius.lg,
-    borderTopRightRadius: radius.lg,
-  },
-  inset: { paddingHorizontal: space.lg, flexShrink: 0 },
+const styles = StyleSheet.create({
+  pinned: { flexShrink: 0, gap: space.sm, paddingHorizontal: space.lg },
   body: { flexGrow: 0 },
-  content: { gap: space.md },
-}));
+  content: { gap: space.md, paddingHorizontal: space.lg },
+});
