@@ -2,7 +2,14 @@ import { screen } from "expo-router/testing-library";
 import { phone } from "./phone";
 import { call, launchWith, tapId, tapText } from "./user";
 
-const CONTACT = { id: "c1", name: "Ana Ruiz", jobTitle: "Baker", company: "Ruiz Bakery" };
+const CONTACT = {
+  id: "c1",
+  firstName: "Ana",
+  lastName: "Ruiz",
+  fullName: "Ana Ruiz",
+  jobTitle: "Baker",
+  company: "Ruiz Bakery",
+};
 
 function formValues() {
   return ["code", "name", "phone", "job-title", "company"].map(
@@ -25,7 +32,7 @@ test("6. Pick contact", async () => {
 });
 
 test("7. Permission denied", async () => {
-  phone.allowsContacts = false;
+  phone.contactsAccess = "none";
   await tapText("Pick from contacts");
   expect(screen.getByText(/used only to copy the one contact you pick/)).toBeOnTheScreen();
   await tapText("Open settings");

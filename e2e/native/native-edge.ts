@@ -1,10 +1,10 @@
 // Everything that needs a phone is replaced here, and nothing else is.
-import { resetPhone } from "./phone";
+import { resetAddressBook } from "./address-book";
+import { resetDocuments } from "./documents";
+import { eraseDisk, resetFiles } from "./files";
+import { resetModals } from "./modals";
+import { resetSqlite } from "./sqlite";
 import { resetTelephony } from "./telephony";
-
-function mockPhone() {
-  return require("./phone").phone;
-}
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("react-native-keyboard-controller", () =>
@@ -17,9 +17,7 @@ jest.mock("expo-font", () => ({
 }));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-localization", () => require("./telephony").localization);
-jest.mock("expo-sqlite", () => ({
-  openDatabaseAsync: async () => require("@/storage/node-sqlite.testkit").openNodeSqlite(),
-}));
+jest.mock("expo-sqlite", () => require("./sqlite"));
 jest.mock("expo", () => {
   const expo = jest.requireActual("expo");
   function requireOptionalNativeModule(name) {
@@ -33,21 +31,17 @@ jest.mock("expo-haptics", () => ({
   ...require("./telephony").haptics,
 }));
 jest.mock("expo-contacts/legacy", () => ({
-  requestPermissionsAsync: async () => ({ granted: mockPhone().allowsContacts }),
-  presentContactPickerAsync: async () => mockPhone().contact,
+  Fields: jest.requireActual("expo-contacts/legacy").Fields,
+  ...require("./address-book"),
 }));
-jest.mock("expo-file-system", () => ({
-  File: require("./phone").File,
-  Paths: { cache: "file:///cache" },
-}));
-jest.mock("expo-sharing", () => ({
-  isAvailableAsync: async () => mockPhone().canShare,
-  shareAsync: async (uri) => void mockPhone().shared.push(uri),
-}));
-jest.mock("expo-document-picker", () => ({
-  getDocumentAsync: async () => ({
-    assets: mockPhone().chosenFile && [{ uri: mockPhone().chosenFile }],
-  }),
+jest.mock("expo-file-system", () => require("./files"));
+jest.mock("expo-sharing", () => require("./documents"));
+jest.mock("expo-document-picker", () => require("./documents"));
+// The preset replaces all of Modal. Its JavaScript decides when a dismissal is heard, so that stays.
+jest.unmock("react-native/Libraries/Modal/Modal");
+jest.mock("react-native/Libraries/Modal/RCTModalHostViewNativeComponent", () => ({
+  __esModule: true,
+  default: require("./modals").ModalHostView,
 }));
 
 // The router's testing library mocks expo-linking itself, so its mock is added to.
@@ -55,6 +49,11 @@ require("expo-router/testing-library");
 Object.assign(require("expo-linking"), require("./telephony").linking);
 
 beforeEach(() => {
-  resetPhone();
+  resetFiles();
+  resetSqlite();
+  resetModals();
+  resetDocuments();
+  resetAddressBook();
   resetTelephony();
 });
+afterAll(eraseDisk);
