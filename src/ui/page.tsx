@@ -5,21 +5,26 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CapTextScale, themedStyles } from "./appearance";
 import { IconButton } from "./button";
 import { Text } from "./text";
-import { COLUMN_WIDTH, PINNED_SCALE, space } from "./theme";
+import { COLUMN_WIDTH, PINNED_SCALE, space, TARGET } from "./theme";
+
+interface PageProps extends PropsWithChildren {
+  isFullWidth?: boolean;
+}
 
 /** A screen's centred column, clear of the status bar. */
-export function Page({ children }: PropsWithChildren) {
+export function Page({ isFullWidth, children }: PageProps) {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      <View style={styles.column}>{children}</View>
+      <View style={[styles.column, !isFullWidth && styles.reading]}>{children}</View>
     </View>
   );
 }
 
 interface HeaderProps {
-  title: string;
+  /** Left out where the page has a heading of its own. */
+  title?: string;
   onBack?(): void;
   action?: ReactNode;
 }
@@ -29,7 +34,7 @@ export function Header({ title, onBack, action }: HeaderProps) {
   const styles = useStyles();
   return (
     <CapTextScale at={PINNED_SCALE}>
-      <View style={styles.header}>
+      <View style={[styles.header, !title && styles.untitled]}>
         {onBack && (
           <IconButton
             testID="back"
@@ -39,9 +44,11 @@ export function Header({ title, onBack, action }: HeaderProps) {
             style={styles.back}
           />
         )}
-        <Text role="heading" aria-level={1} size={onBack ? "lead" : "title"} style={styles.title}>
-          {title}
-        </Text>
+        {title && (
+          <Text role="heading" aria-level={1} size={onBack ? "lead" : "title"} style={styles.title}>
+            {title}
+          </Text>
+        )}
         {action}
       </View>
     </CapTextScale>
@@ -52,7 +59,8 @@ export const pageContent = { padding: space.lg, paddingTop: space.sm, gap: space
 
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, alignItems: "center", backgroundColor: colors.page },
-  column: { flex: 1, width: "100%", maxWidth: COLUMN_WIDTH },
+  column: { flex: 1, width: "100%" },
+  reading: { maxWidth: COLUMN_WIDTH },
   header: {
     flexDirection: "row",
     alignItems: "center",
@@ -60,6 +68,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: 64,
     paddingHorizontal: space.lg,
   },
+  untitled: { minHeight: TARGET, justifyContent: "space-between" },
   back: { marginStart: -space.md },
   title: { flex: 1 },
 }));

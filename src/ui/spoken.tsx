@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { useAnnounce } from "./message";
 
 interface SpokenProps {
@@ -7,7 +8,7 @@ interface SpokenProps {
 }
 
 /** Draws nothing, and has a screen reader say `text` whenever it changes. */
-export function Spoken({ text }: SpokenProps) {
+export function Spoken({ text }: SpokenProps): ReactNode {
   useAnnounce(text);
   return null;
 }
