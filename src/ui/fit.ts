@@ -1,62 +1,59 @@
+import { emWidth } from "./text-width";
+
+export { emWidth };
+
 export interface Box {
   width: number;
   height: number;
 }
 
-export interface Fit {
-  fontSize: number;
-  lineHeight: number;
+interface Fit {
+  size: number;
   lines: number;
 }
 
-const SMALLEST = 14;
-const SMALLEST_ON_ONE_LINE = 19;
+export const SMALLEST_TEXT = 14;
 
-/** Widths in Inter, in ems and rounded up. Estimating lets text fit in the frame it appears in. */
-function characterWidth(character: string): number {
-  if (" ijlI.,:;'!|".includes(character)) return 0.3;
-  if ("frt()-".includes(character)) return 0.42;
-  if ("mwMW@%".includes(character)) return 1;
-  if (character > "\u2000") return 1.15;
-  return character === character.toLowerCase() ? 0.62 : 0.75;
+// A line can break after a space or a hyphen.
+const WORDS = /[^ -]*-+ *|[^ -]+ */g;
+// Chinese and Japanese break anywhere.
+const UNSPACED = /[\u2e80-\u9fff]/;
+
+export function snugLine(size: number): number {
+  return Math.round(size * 1.2);
 }
 
-export function emWidth(text: string): number {
-  let width = 0;
-  for (const character of text) width += characterWidth(character);
-  return width;
+export function clamp(value: number, least: number, most: number): number {
+  return Math.max(least, Math.min(value, most));
 }
 
-function countLines(text: string, lineEms: number): number {
+/** How many lines `text` takes, and whether a word has to break for it. */
+export function wrapText(text: string, lineEms: number) {
   let lines = 1;
   let used = 0;
-  for (const word of text.split(" ")) {
-    const width = emWidth(word);
-    if (used > 0 && used + width > lineEms) {
+  let breaksWord = false;
+  for (const word of text.match(WORDS) ?? []) {
+    const ink = emWidth(word.trimEnd());
+    if (used > 0 && used + ink > lineEms) {
       lines++;
       used = 0;
     }
-    const breaks = Math.floor(width / lineEms);
+    const breaks = Math.max(0, Math.ceil(ink / lineEms) - 1);
+    breaksWord ||= breaks > 0 && !UNSPACED.test(word);
     lines += breaks;
-    used += width - breaks * lineEms + emWidth(" ");
+    used += emWidth(word) - breaks * lineEms;
   }
-  return lines;
+  return { lines, breaksWord };
 }
 
-function fitAt(fontSize: number, box: Box): Fit {
-  const lineHeight = Math.round(fontSize * 1.2);
-  return { fontSize, lineHeight, lines: Math.max(1, Math.floor(box.height / lineHeight)) };
-}
-
-/** Text first shrinks, then wraps and shrinks further, and only then is cut. */
+/** Text first wraps as far as its box allows, then shrinks, and only then is cut. */
 export function fitText(text: string, box: Box, wanted: number): Fit {
-  const largest = Math.floor(Math.min(wanted, box.height / 1.2));
-  const onOneLine = Math.min(largest, Math.floor(box.width / emWidth(text)));
-  if (onOneLine >= Math.min(largest, SMALLEST_ON_ONE_LINE)) return fitAt(onOneLine, box);
-
-  for (let size = largest; size > SMALLEST; size--) {
-    const fit = fitAt(size, box);
-    if (countLines(text, box.width / size) <= fit.lines) return fit;
+  const width = emWidth(text);
+  for (let size = Math.floor(Math.min(wanted, box.height / 1.2)); ; size--) {
+    const lines = Math.max(1, Math.floor(box.height / snugLine(size)));
+    if (size <= SMALLEST_TEXT || width * size <= box.width) return { size, lines };
+    if (width * size > box.width * lines) continue;
+    const wrapped = wrapText(text, box.width / size);
+    if (wrapped.lines <= lines && !wrapped.breaksWord) return { size, lines };
   }
-  return fitAt(SMALLEST, box);
 }

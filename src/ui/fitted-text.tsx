@@ -7,7 +7,7 @@ interface FittedTextProps extends TextProps {
 }
 
 /** Text as large as the user asked for, or as large as its box allows. */
-export function FittedText({ box, style, ...props }: FittedTextProps) {
-  const { lines, ...font } = fitText(props.children, box, useTypography(props).fontSize);
-  return <Text numberOfLines={lines} style={[font, style]} {...props} />;
+export function FittedText({ box, ...props }: FittedTextProps) {
+  const { size, lines } = fitText(props.children, box, useTypography(props).fontSize);
+  return <Text numberOfLines={lines} {...props} size={size} />;
 }
