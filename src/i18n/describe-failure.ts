@@ -1,8 +1,8 @@
 import type { TFunction } from "i18next";
 
 // Only an error's text crosses from native code or a worker. These are the words of SQLite,
-// Android, iOS and browsers.
-const STORAGE_FULL = /disk is full|ENOSPC|No space left|QuotaExceededError/;
+// Android and browsers.
+const STORAGE_FULL = /disk is full|ENOSPC|QuotaExceededError/;
 
 export function isStorageFull(error: unknown): boolean {
   return STORAGE_FULL.test(String(error));

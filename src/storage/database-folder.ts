@@ -1,0 +1,12 @@
+/** What differs between a phone and a browser in the place where databases are kept. */
+export interface DatabaseFolder {
+  /** How many damaged databases fit beside the one in use. */
+  mostSetAside: number;
+  isSetAside(name: string): boolean;
+  /** Marks a database as damaged, in one step, and leaves its files as they are. */
+  setAside(name: string): void;
+  /** Tries a write, since the free space that systems report includes some that apps cannot use. */
+  hasRoom(): Promise<boolean>;
+  /** False when opening a database now would do lasting harm for lack of room. */
+  isSafeToOpen(): Promise<boolean>;
+}
