@@ -1,10 +1,6 @@
 import { readFileSync } from "node:fs";
-import { ANA, backupOf, person } from "../support/samples.mts";
+import { ANA, backupOf } from "../support/samples.mts";
 import { expect, test } from "./fixtures.mts";
-
-const MUM = person("1", "Mum");
-const [BOB, CY] = [person("22", "Bob", { notes: ["new"] }), person("30", "Cy")];
-const FILE = backupOf([BOB, CY, { ...CY, code: "x" }]);
 
 test("an empty list has nothing to export, and Dial points to Import", async ({ app }) => {
   await app.open();
@@ -37,77 +33,48 @@ test.describe("on a system in Spanish", () => {
   });
 });
 
-test.describe("importing into a list", () => {
-  test.beforeEach(({ app }) => app.startWith([MUM, ANA]));
-
-  test("the preview says what is skipped and what would be deleted, and changes nothing", async ({
-    app,
-    page,
-  }) => {
-    await app.chooseFile(FILE);
-    await expect(app.text("2 entries, 1 code conflict")).toBeVisible();
-    await expect(app.text("Entry 3: Code – A code can have digits only")).toBeVisible();
-    await expect(page.getByRole("radio", { name: "Keep existing" })).toBeChecked();
-    await expect(app.sheet()).toContainText(/deletes nothing.*deletes 2 entries and 2 notes/);
-    await page.getByRole("radio", { name: "Replace with imported" }).click();
-    await expect(app.sheet()).toContainText("deletes 1 entry and 2 notes");
-    await app.button("Cancel").click();
-    expect(await app.storedEntries()).toEqual([MUM, ANA]);
-  });
-
-  for (const [choice, button, result, list] of [
-    ["Keep existing", "import-merge", "1 added, 0 replaced, 1 kept, 1 skipped", [MUM, ANA, CY]],
-    [
-      "Replace with imported",
-      "import-merge",
-      "1 added, 1 replaced, 0 kept, 1 skipped",
-      [MUM, BOB, CY],
-    ],
-    [
-      "Keep existing",
-      "import-replace",
-      "2 added, 0 replaced, 0 kept, 1 skipped. Earlier entries deleted: 2",
-      [BOB, CY],
-    ],
-  ]) {
-    test(`${button} with ${choice} rolls back on failure, and then gives ${result}`, async ({
-      app,
-      page,
-    }) => {
-      async function tryImport() {
-        await app.chooseFile(FILE);
-        await page.getByRole("radio", { name: choice }).click();
-        await app.id(button).click();
-      }
-      await app.failSql("INSERT INTO Note");
-      await tryImport();
-      await expect(app.sheet().getByRole("alert")).toContainText("Nothing was changed");
-      await app.healSql();
-      await app.open();
-      expect(await app.storedEntries()).toEqual([MUM, ANA]);
-
-      await tryImport();
-      await expect(app.id("import-result")).toContainText(result);
-      await app.open();
-      expect(await app.storedEntries()).toEqual(list);
-    });
+test("a message goes when it stops being true", async ({ app }) => {
+  async function importAna() {
+    await app.chooseFile(backupOf([ANA]));
+    await app.id("import-replace").click();
+    await app.id("import-result").waitFor();
   }
+  await app.open();
+  await app.tab("settings");
+  await app.id("export").click();
+  await expect(app.id("export-result")).toHaveText("Nothing to export");
+  await importAna();
+  await expect(app.id("export-result")).toHaveCount(0);
 
-  test("a file with a byte order mark, tabs and CRLF imports, with no question about conflicts", async ({
-    app,
-  }) => {
-    await app.chooseFile(
-      Buffer.from(`\ufeff${JSON.stringify(backupOf([CY]), null, "\t").replaceAll("\n", "\r\n")}`),
-    );
-    await expect(app.text("1 entry, 0 code conflicts")).toBeVisible();
-    await expect(app.sheet().getByRole("radio")).toHaveCount(0);
-    await app.id("import-merge").click();
-    expect(await app.storedEntries()).toEqual([MUM, ANA, CY]);
-  });
+  const { name } = await app.exportFile();
+  await expect(app.id("export-result")).toContainText(name);
+  await app.tab("list");
+  await app.tab("settings");
+  await expect(app.id("export-result").or(app.id("import-result"))).toHaveCount(0);
+});
 
-  test("a file with no valid entry offers neither mode", async ({ app }) => {
-    await app.chooseFile(backupOf([{ code: "x" }]));
-    await expect(app.text("The file has no valid entry to import.")).toBeVisible();
-    await expect(app.sheet().getByRole("button")).toHaveText(["Cancel"]);
-  });
+test("a photo is refused in everyday words, with the file to look for", async ({ app, page }) => {
+  await app.open();
+  await app.chooseFile(readFileSync("assets/icon.png"));
+  await expect(page.getByRole("alert")).toHaveText("Not a valid speed dial backup");
+  await expect(
+    page.getByText(/^This is another kind of file, perhaps a photo.* speeddial-\d{8}\.json\.$/),
+  ).toBeVisible();
+});
+
+test("a file with too much in it is refused, naming the limit", async ({ app, page }) => {
+  await app.open();
+  await app.chooseFile(backupOf(Array.from({ length: 3_000_000 }, () => ({}))));
+  await expect(page.getByText("over the limit of 3,000,000 items")).toBeVisible();
+  await app.chooseFile(backupOf(Array(500_001).fill(null)));
+  await expect(page.getByText("over the limit of 500,000 entries")).toBeVisible();
+});
+
+test("export says when import would refuse its file", async ({ app, page }) => {
+  const notes = Array(800).fill("{".repeat(2000));
+  await app.startWith([{ ...ANA, notes }]);
+  await app.chooseFile(backupOf([{ ...ANA, code: "23", notes }]));
+  await app.id("import-merge").click();
+  await app.exportFile();
+  await expect(page.getByRole("alert")).toContainText(/3,000,000 items.*will not import it/);
 });

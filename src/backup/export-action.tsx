@@ -1,13 +1,16 @@
 import type { TFunction } from "i18next";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { blameFullStorage } from "@/storage/full-storage";
 import { appStore } from "@/store/app-store";
 import { Button } from "@/ui/button";
+import { FailureMessage } from "@/ui/failure-message";
 import { Message } from "@/ui/message";
 import { useAction } from "@/ui/use-action";
 import { deviceFiles } from "./device-files";
 import type { Delivery } from "./file-exchange";
-import { isOverSizeLimit, SIZE_LIMIT_MB, writeBackup } from "./format";
+import { LIMITS, type Limit } from "./limits";
+import { writeBackup } from "./write-backup";
 
 type Outcome = { kind: "nothingToExport" } | (Delivery & Record<"name", string>);
 
@@ -20,18 +23,19 @@ function describeOutcome(t: TFunction, outcome: Outcome): string {
 export function ExportAction() {
   const { t } = useTranslation();
   const [outcome, setOutcome] = useState<Outcome | null>(null);
-  const [isOversize, setOversize] = useState(false);
+  const [brokenLimit, setBrokenLimit] = useState<Limit | null>(null);
 
   const exportList = useAction(async () => {
     setOutcome(null);
-    setOversize(false);
+    setBrokenLimit(null);
     const directory = appStore.state.getState();
     if (directory.entries.size === 0) return setOutcome({ kind: "nothingToExport" });
     // Lets the spinner reach the screen before a long list is written out.
     await new Promise((done) => setTimeout(done));
     const file = writeBackup(directory, new Date());
-    setOversize(isOverSizeLimit(file.bytes.length));
-    setOutcome({ ...(await deviceFiles.deliver(file)), name: file.name });
+    setBrokenLimit(file.brokenLimit);
+    const delivery = await deviceFiles.deliver(file).catch(blameFullStorage);
+    setOutcome({ ...delivery, name: file.name });
   });
 
   return (
@@ -42,8 +46,10 @@ export function ExportAction() {
         pending={exportList.isPending}
         onPress={exportList.run}
       />
-      {exportList.hasFailed && <Message>{t("backup.exportFailed")}</Message>}
-      {isOversize && <Message>{t("backup.oversize", { limit: SIZE_LIMIT_MB })}</Message>}
+      <FailureMessage error={exportList.error}>{t("backup.exportFailed")}</FailureMessage>
+      {brokenLimit && (
+        <Message>{`${t(`refusals.${brokenLimit}`, LIMITS)} ${t("backup.notReadBack")}`}</Message>
+      )}
       {outcome && (
         <Message testID="export-result" tone="text">
           {describeOutcome(t, outcome)}

@@ -1,12 +1,13 @@
-import { inListOrder } from "@/model/code-index";
-import type { EntryFields, Note } from "@/model/records";
-import { notesOf, type Directory } from "@/store/directory";
+import type { EntryFields } from "@/model/records";
 
 export const FORMAT_NAME = "speeddial-export";
 export const FORMAT_VERSION = 1;
-export const SIZE_LIMIT_MB = 64;
 
-export type BackupNote = Pick<Note, "text" | "createdAt">;
+export interface BackupNote {
+  text: string;
+  createdAt: string;
+  pinned?: true;
+}
 
 export interface BackupEntry extends EntryFields {
   /** Newest first. */
@@ -18,26 +19,12 @@ export interface BackupFile {
   bytes: Uint8Array<ArrayBuffer>;
 }
 
-export function isOverSizeLimit(byteCount: number): boolean {
-  return byteCount > SIZE_LIMIT_MB * 1024 * 1024;
+/** Only a pinned note has the key, so a list without pins gives the first release's file. */
+export function backupNote(text: string, createdAt: string, isPinned: boolean): BackupNote {
+  return isPinned ? { text, createdAt, pinned: true } : { text, createdAt };
 }
 
-export function writeBackup(directory: Directory, now: Date): BackupFile {
-  const entries = inListOrder(directory.index).map(
-    ({ id, code, name, phone, jobTitle, company }): BackupEntry => {
-      const notes = notesOf(directory, id).map(({ text, createdAt }) => ({ text, createdAt }));
-      return { code, name, phone, jobTitle, company, notes };
-    },
-  );
-  const file = {
-    format: FORMAT_NAME,
-    version: FORMAT_VERSION,
-    exportedAt: now.toISOString(),
-    entries,
-  };
-  const localDay = now.getFullYear() * 10_000 + (now.getMonth() + 1) * 100 + now.getDate();
-  return {
-    name: `speeddial-${localDay}.json`,
-    bytes: new TextEncoder().encode(`${JSON.stringify(file, null, 2)}\n`),
-  };
+export function backupName(day: Date): string {
+  const localDay = day.getFullYear() * 10_000 + (day.getMonth() + 1) * 100 + day.getDate();
+  return `speeddial-${localDay}.json`;
 }

@@ -1,16 +1,21 @@
 import type { TFunction } from "i18next";
-import { useState } from "react";
+import { useState, type ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
+import type { Directory } from "@/store/directory";
+import type { DirectoryStore } from "@/store/directory-store";
 import { Button } from "@/ui/button";
+import { FailureMessage } from "@/ui/failure-message";
 import { Message } from "@/ui/message";
-import { waitForModalExit } from "@/ui/modal-exit";
 import { useAction } from "@/ui/use-action";
-import { chooseBackup } from "./choose-backup";
 import { deviceFiles } from "./device-files";
-import { SIZE_LIMIT_MB } from "./format";
-import type { ImportTally } from "./import-plan";
-import { ImportPreview } from "./import-preview";
-import type { Backup, Refusal } from "./read-backup";
+import { backupName } from "./format";
+import { importEntries, type ImportTally } from "./import-plan";
+import { LIMITS } from "./limits";
+import { ImportPreview } from "./preview/import-preview";
+import { chooseBackup } from "./reading/choose-backup";
+import type { Refusal } from "./reading/parse-file";
+import type { Backup } from "./reading/read-backup";
+import { useProgress } from "./use-progress";
 
 interface Outcome extends ImportTally {
   skipped: number;
@@ -18,50 +23,60 @@ interface Outcome extends ImportTally {
 }
 
 type Stage =
-  | { kind: "refused"; refusal: Refusal }
-  | { kind: "preview"; backup: Backup }
+  | { kind: "refused"; refusal: Refusal; example: string }
+  | { kind: "preview"; backup: Backup; directory: Directory }
   | { kind: "done"; outcome: Outcome };
 
 function describeOutcome(t: TFunction, outcome: Outcome): string {
+  const { skippedNotes, deleted } = outcome;
   const sentences: string[] = [t("backup.result", { ...outcome })];
-  if (outcome.skippedNotes > 0)
-    sentences.push(t("backup.resultSkippedNotes", { total: outcome.skippedNotes }));
-  if (outcome.deleted > 0) sentences.push(t("backup.resultDeleted", { total: outcome.deleted }));
+  if (skippedNotes > 0) sentences.push(t("backup.resultSkippedNotes", { count: skippedNotes }));
+  if (deleted > 0) sentences.push(t("backup.resultDeleted", { count: deleted }));
   return sentences.join(" ");
 }
 
-export function ImportAction() {
+interface ImportActionProps {
+  button: Pick<ComponentProps<typeof Button>, "testID" | "label" | "variant">;
+  into: Pick<DirectoryStore, "state" | "write">;
+  /** Said in the preview, in place of what each button deletes. */
+  consequence?: string;
+  onImported?: () => void;
+}
+
+/** A button that opens the file picker, and all that follows: refusal, preview and result. */
+export function ImportAction({ button, into, consequence, onImported }: ImportActionProps) {
   const { t } = useTranslation();
   const [stage, setStage] = useState<Stage | null>(null);
+  const { percent, follow } = useProgress();
 
   const choose = useAction(async () => {
     setStage(null);
-    const read = await chooseBackup(deviceFiles);
+    const read = await follow((report) => chooseBackup(deviceFiles, report));
     if (!read) return;
-    await waitForModalExit();
     setStage(
-      read.ok ? { kind: "preview", backup: read.value } : { kind: "refused", refusal: read.fault },
+      read.ok
+        ? { kind: "preview", backup: read.value, directory: into.state.getState() }
+        : { kind: "refused", refusal: read.fault, example: backupName(new Date()) },
     );
   });
 
   function finish({ skippedEntries, skippedNotes }: Backup, tally: ImportTally): void {
-    const outcome = { ...tally, skipped: skippedEntries.length, skippedNotes: skippedNotes.length };
+    const outcome = { ...tally, skipped: skippedEntries.count, skippedNotes: skippedNotes.count };
     setStage({ kind: "done", outcome });
+    onImported?.();
   }
 
   return (
     <>
-      <Button
-        testID="import"
-        label={t("backup.import")}
-        pending={choose.isPending}
-        onPress={choose.run}
-      />
-      {choose.hasFailed && <Message>{t("backup.readFailed")}</Message>}
+      <Button {...button} pending={choose.isPending} onPress={choose.run} />
+      {percent !== null && <Message tone="muted">{t("backup.readingPart", { percent })}</Message>}
+      <FailureMessage error={choose.error}>{t("backup.readFailed")}</FailureMessage>
       {stage?.kind === "refused" && (
         <>
           <Message weight="medium">{t("backup.invalid")}</Message>
-          <Message tone="muted">{t(`refusals.${stage.refusal}`, { limit: SIZE_LIMIT_MB })}</Message>
+          <Message tone="muted">
+            {`${t(`refusals.${stage.refusal}`, LIMITS)} ${t("backup.lookFor", { name: stage.example })}`}
+          </Message>
         </>
       )}
       {stage?.kind === "done" && (
@@ -72,7 +87,12 @@ export function ImportAction() {
       {stage?.kind === "preview" && (
         <ImportPreview
           backup={stage.backup}
-          onDone={(tally) => finish(stage.backup, tally)}
+          directory={stage.directory}
+          consequence={consequence}
+          onImport={async (mode, report) => {
+            const { tally } = await into.write(importEntries(stage.backup.entries, mode), report);
+            finish(stage.backup, tally);
+          }}
           onClose={() => setStage(null)}
         />
       )}

@@ -7,9 +7,9 @@ import { openSqliteStorage } from "@/storage/sqlite-storage";
 import { addNote, saveEntry } from "@/store/plans";
 import { directoryOf, listed, openStore } from "@/store/store.testkit";
 import { NOW } from "./backup.testkit";
-import { writeBackup } from "./format";
 import { importEntries } from "./import-plan";
-import { readBackup } from "./read-backup";
+import { readBackup } from "./reading/read-backup";
+import { writeBackup } from "./write-backup";
 
 function accepted(input, check) {
   return input
@@ -32,31 +32,45 @@ const entry = accepted(
   }),
   checkEntry,
 );
-// Three times only, so that ties are common, and in no order, as when a clock is set back.
-const note = fc.record({ text: accepted(text, checkNote), day: fc.integer({ min: 1, max: 3 }) });
-const list = fc.uniqueArray(fc.record({ fields: entry, notes: fc.array(note) }), {
+// Three times only, so that ties are common.
+const note = fc.record({
+  text: accepted(text, checkNote),
+  year: fc.constantFrom(2025, 2026, 2099),
+  isPinned: fc.boolean(),
+});
+// Times run in order, unless the clock was ahead and has been set back.
+const history = fc
+  .array(note)
+  .map((notes) =>
+    notes.some(({ year }) => year === 2099) ? notes : [...notes].sort((a, b) => a.year - b.year),
+  );
+const list = fc.uniqueArray(fc.record({ fields: entry, notes: history }), {
   selector: ({ fields }) => fields.code,
 });
 
-test("export then import gives back every field of any list, and the order of its notes", async () => {
+test("export then import gives back every field of any list, and its notes' order and pins", async () => {
   await fc.assert(
     fc.asyncProperty(list, async (people) => {
-      let day = 1;
+      let year = 2025;
       const oldPhone = await openStore(
         await openSqliteStorage(openNodeSqlite()),
-        () => `2027-01-0${day}T00:00:00.000Z`,
+        () => `${year}-01-01T00:00:00.000Z`,
       );
       for (const { fields, notes } of people) {
         const { putEntries } = await oldPhone.write(
           saveEntry({ id: null, fields, sourceContactId: null, note: null }),
         );
         for (const written of notes) {
-          day = written.day;
-          await oldPhone.write(addNote(putEntries[0].id, written.text));
+          year = written.year;
+          const { putNotes } = await oldPhone.write(addNote(putEntries[0].id, written.text));
+          await oldPhone.write(() => ({
+            putNotes: [{ ...putNotes[0], isPinned: written.isPinned }],
+          }));
         }
       }
 
-      const { entries } = readBackup(writeBackup(oldPhone.state.getState(), NOW).bytes, NOW).value;
+      const { bytes } = writeBackup(oldPhone.state.getState(), NOW);
+      const { entries } = (await readBackup(bytes, NOW)).value;
       const newPhone = await openStore(await openSqliteStorage(openNodeSqlite()));
       await newPhone.write(importEntries(entries, "replaceAll"));
       await newPhone.open();

@@ -2,13 +2,12 @@ import Constants from "expo-constants";
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
-import { ExportAction } from "@/backup/export-action";
-import { ImportAction } from "@/backup/import-action";
-import { Card, CardRow } from "@/ui/card";
+import { Card } from "@/ui/card";
 import { Header, Page, pageContent } from "@/ui/page";
-import { SectionTitle, Text } from "@/ui/text";
+import { SectionTitle } from "@/ui/text";
 import { space } from "@/ui/theme";
 import { ValueRow } from "@/ui/value-row";
+import { BackupCard } from "./backup-card";
 import { LanguageChoice } from "./language-choice";
 
 interface SectionProps extends PropsWithChildren {
@@ -31,17 +30,7 @@ export function SettingsScreen() {
       <Header title={t("tabs.settings")} />
       <ScrollView contentContainerStyle={pageContent}>
         <Section title={t("backup.title")}>
-          <Card>
-            <CardRow>
-              <ExportAction />
-              <ImportAction />
-            </CardRow>
-            <CardRow>
-              <Text size="label" tone="muted">
-                {t("backup.about")}
-              </Text>
-            </CardRow>
-          </Card>
+          <BackupCard />
         </Section>
         <Section title={t("settings.language")}>
           <LanguageChoice />

@@ -20,8 +20,12 @@ export const app = {
     entries_other: "{{count}} entries",
     notes_one: "{{count}} note",
     notes_other: "{{count}} notes",
+    drafts_one: "{{count}} draft",
+    drafts_other: "{{count}} drafts",
     conflicts_one: "{{count}} code conflict",
     conflicts_other: "{{count}} code conflicts",
+    noEntries: "0 entries",
+    noConflicts: "0 code conflicts",
   },
   tabs: { dial: "Dial", list: "List", settings: "Settings" },
   settings: {

@@ -17,8 +17,7 @@ export const app: Translated<typeof english> = {
     deleteFailed: "No se pudo eliminar en este dispositivo. No se cambió nada.",
     failed: "No funcionó.",
     tryAgain: "Inténtalo de nuevo.",
-    storageFull:
-      "El almacenamiento de este dispositivo está lleno. Libera espacio e inténtalo de nuevo.",
+    storageFull: "No queda espacio en este dispositivo. Libera espacio e inténtalo de nuevo.",
   },
   counts: {
     entries_one: "{{count}} entrada",
@@ -27,9 +26,14 @@ export const app: Translated<typeof english> = {
     notes_one: "{{count}} nota",
     notes_many: "{{count}} notas",
     notes_other: "{{count}} notas",
+    drafts_one: "{{count}} borrador",
+    drafts_many: "{{count}} borradores",
+    drafts_other: "{{count}} borradores",
     conflicts_one: "{{count}} conflicto de código",
     conflicts_many: "{{count}} conflictos de código",
     conflicts_other: "{{count}} conflictos de código",
+    noEntries: "Ninguna entrada",
+    noConflicts: "ningún conflicto de código",
   },
   tabs: { dial: "Marcar", list: "Lista", settings: "Ajustes" },
   settings: {

@@ -14,7 +14,7 @@ export const app: Translated<typeof english> = {
     openSettingsFailed:
       "Impossible d’ouvrir les réglages du téléphone. Ouvrez-les depuis l’écran d’accueil.",
     saveFailed: "Impossible d’enregistrer sur cet appareil. Votre texte est toujours là.",
-    deleteFailed: "Impossible de supprimer sur cet appareil. Rien n’a changé.",
+    deleteFailed: "Impossible de supprimer sur cet appareil. Rien n’a été modifié.",
     failed: "Cela n’a pas fonctionné.",
     tryAgain: "Réessayez.",
     storageFull: "Le stockage de cet appareil est plein. Libérez de l’espace, puis réessayez.",
@@ -26,9 +26,14 @@ export const app: Translated<typeof english> = {
     notes_one: "{{count}} note",
     notes_many: "{{count}} notes",
     notes_other: "{{count}} notes",
+    drafts_one: "{{count}} brouillon",
+    drafts_many: "{{count}} brouillons",
+    drafts_other: "{{count}} brouillons",
     conflicts_one: "{{count}} conflit de code",
     conflicts_many: "{{count}} conflits de code",
     conflicts_other: "{{count}} conflits de code",
+    noEntries: "Aucune fiche",
+    noConflicts: "aucun conflit de code",
   },
   tabs: { dial: "Clavier", list: "Liste", settings: "Réglages" },
   settings: {

@@ -16,7 +16,7 @@ export const app: Translated<typeof english> = {
     deleteFailed: "Não foi possível excluir neste aparelho. Nada foi alterado.",
     failed: "Não deu certo.",
     tryAgain: "Tente de novo.",
-    storageFull: "O armazenamento deste aparelho está cheio. Libere espaço e tente de novo.",
+    storageFull: "Este aparelho está sem espaço. Libere espaço e tente de novo.",
   },
   counts: {
     entries_one: "{{count}} registro",
@@ -25,9 +25,14 @@ export const app: Translated<typeof english> = {
     notes_one: "{{count}} nota",
     notes_many: "{{count}} notas",
     notes_other: "{{count}} notas",
+    drafts_one: "{{count}} rascunho",
+    drafts_many: "{{count}} rascunhos",
+    drafts_other: "{{count}} rascunhos",
     conflicts_one: "{{count}} conflito de código",
     conflicts_many: "{{count}} conflitos de código",
     conflicts_other: "{{count}} conflitos de código",
+    noEntries: "Nenhum registro",
+    noConflicts: "nenhum conflito de código",
   },
   tabs: { dial: "Discar", list: "Lista", settings: "Ajustes" },
   settings: {
