@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { Button } from "@/ui/button";
@@ -5,13 +6,14 @@ import { Message } from "@/ui/message";
 import { Page, pageContent } from "@/ui/page";
 import { Text } from "@/ui/text";
 
-interface FailurePageProps {
+interface FailurePageProps extends PropsWithChildren {
   title: string;
   cause: string;
-  onRetry(): void;
+  onRetry: () => void;
 }
 
-export function FailurePage({ title, cause, onRetry }: FailurePageProps) {
+/** `children` are better ways out than Retry, where there are any. */
+export function FailurePage({ title, cause, onRetry, children }: FailurePageProps) {
   const { t } = useTranslation();
   return (
     <Page>
@@ -20,7 +22,12 @@ export function FailurePage({ title, cause, onRetry }: FailurePageProps) {
           {title}
         </Text>
         <Message size="body">{cause}</Message>
-        <Button variant="filled" label={t("common.retry")} onPress={() => onRetry()} />
+        {children}
+        <Button
+          variant={children ? "outlined" : "filled"}
+          label={t("common.retry")}
+          onPress={() => onRetry()}
+        />
       </ScrollView>
     </Page>
   );
