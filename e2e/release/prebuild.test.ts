@@ -2,6 +2,7 @@ import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } fr
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 import { afterAll, beforeAll, expect, test } from "vitest";
+import { LANGUAGES } from "@/i18n/languages";
 import { autolinking, expo } from "./project";
 
 const copy = mkdtempSync(join(tmpdir(), "speed-dial-prebuild-"));
@@ -68,6 +69,38 @@ test("iOS may check for tel:, and explains the Contacts permission", () => {
   const plist = generated("ios/SpeedDial/Info.plist");
   expect(plist).toMatch(/LSApplicationQueriesSchemes<\/key>\s*<array>\s*<string>tel</);
   expect(plist).toContain("Used only to copy the one contact you pick");
+});
+
+test("iOS starts from a scene, as Xcode 27 requires", () => {
+  expect(generated("ios/SpeedDial/Info.plist")).toMatch(
+    /UIApplicationSceneManifest<\/key>.*UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</s,
+  );
+  expect(generated("ios/SpeedDial/AppDelegate.swift")).toContain("ExpoReactNativeFactoryProvider");
+});
+
+test("iOS declares each language, and explains the Contacts permission in each", () => {
+  const tags = LANGUAGES.map(({ tag }) => tag);
+  const [, declared] = /CFBundleLocalizations<\/key>\s*<array>(.*?)<\/array>/s.exec(
+    generated("ios/SpeedDial/Info.plist"),
+  );
+  expect(declared.match(/(?<=<string>)[^<]+/g)).toEqual(tags);
+  const texts = tags.map((tag) =>
+    generated(`ios/SpeedDial/Supporting/${tag}.lproj/InfoPlist.strings`),
+  );
+  for (const text of texts) expect(text).toMatch(/^NSContactsUsageDescription = "[^"\\]+";$/);
+  expect(new Set(texts).size).toBe(tags.length);
+});
+
+test("both platforms follow the rotation setting, and iPads are supported", () => {
+  expect(generated("android/app/src/main/AndroidManifest.xml")).toContain(
+    'android:screenOrientation="unspecified"',
+  );
+  expect(generated("ios/SpeedDial/Info.plist")).toMatch(
+    /UISupportedInterfaceOrientations<\/key>\s*<array>(\s*<string>\w+<\/string>){4}/,
+  );
+  expect(generated("ios/SpeedDial.xcodeproj/project.pbxproj")).toContain(
+    'TARGETED_DEVICE_FAMILY = "1,2"',
+  );
 });
 
 test.each([
