@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { AppearanceProvider } from "@/ui/appearance";
 import { TouchLayer } from "@/ui/touch/controls";
+import { Backdrop } from "./backdrop";
 
 const FILL = { flex: 1 };
 
@@ -14,9 +15,11 @@ export function Frame({ children }: PropsWithChildren) {
       <KeyboardProvider preload={false}>
         <AppearanceProvider>
           <SystemBars style="auto" />
-          <TouchLayer role="main" style={FILL}>
-            {children}
-          </TouchLayer>
+          <Backdrop>
+            <TouchLayer role="main" style={FILL}>
+              {children}
+            </TouchLayer>
+          </Backdrop>
         </AppearanceProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -5,7 +5,6 @@ import { Stack } from "expo-router";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { useColors } from "@/ui/appearance";
 import { fonts } from "@/ui/theme";
 import { FailurePage } from "./failure-page";
 import { Frame } from "./frame";
@@ -19,7 +18,6 @@ const FONT_FILES = { [fonts.regular]: Inter_400Regular, [fonts.medium]: Inter_50
 
 function Screens() {
   const { t } = useTranslation();
-  const colors = useColors();
   const startup = useStartup();
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   // Without its font the app still dials.
@@ -39,9 +37,7 @@ function Screens() {
       />
     );
   }
-  return (
-    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }} />
-  );
+  return <Stack screenOptions={{ headerShown: false }} />;
 }
 
 export function RootLayout() {
