@@ -1,6 +1,6 @@
 import { Tabs, type BottomTabBarProps } from "expo-router/js-tabs";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { Platform, useWindowDimensions, View, type ViewProps } from "react-native";
 import { CapTextScale, themedStyles, useTextScale } from "@/ui/appearance";
 import { emWidth } from "@/ui/fit";
 import { Icon } from "@/ui/icon";
@@ -14,6 +14,13 @@ const TABS = [
   { route: "settings", name: "settings" },
 ] as const;
 
+// iOS has no trait for "tab" or "tablist". VoiceOver reads the buttons in a "tabbar" as tabs, but a
+// role alone does not keep that view from being flattened away.
+const ROLES: { bar: ViewProps; tab: Pick<ViewProps, "role"> } =
+  Platform.OS === "ios"
+    ? { bar: { accessibilityRole: "tabbar", collapsable: false }, tab: { role: "button" } }
+    : { bar: { role: "tablist" }, tab: { role: "tab" } };
+
 const ICON_ROOM = 30;
 const LARGEST_SCALE = 1.5;
 
@@ -21,13 +28,15 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const scale = useTextScale();
-  const tabWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH) / TABS.length - space.xs;
+  const { left, right, bottom } = insets;
+  const barWidth = Math.min(useWindowDimensions().width - left - right, COLUMN_WIDTH);
+  const tabWidth = barWidth / TABS.length - space.xs;
   const labelWidth =
     Math.max(...TABS.map(({ name }) => emWidth(t(`tabs.${name}`)))) * typeSize.label;
   const showsIcons = (labelWidth + ICON_ROOM) * scale <= tabWidth && scale <= LARGEST_SCALE;
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+    <View style={[styles.bar, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
+      <View {...ROLES.bar} style={styles.tabs}>
         <CapTextScale at={Math.min(LARGEST_SCALE, tabWidth / labelWidth)}>
           {TABS.map(({ route, name }) => {
             const isCurrent = state.routes[state.index]?.name === route;
@@ -36,7 +45,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               <Touchable
                 key={name}
                 testID={`tab-${name}`}
-                role="tab"
+                {...ROLES.tab}
                 aria-selected={isCurrent}
                 onPress={() => navigation.navigate(route)}
                 style={[styles.tab, isCurrent && styles.current]}

@@ -32,7 +32,13 @@ export function Button({
   const colors = useColors();
   const tone = LABEL_TONES[variant];
   return (
-    <Touchable aria-busy={pending} style={[styles.button, styles[variant], style]} {...props}>
+    // Without a label, TalkBack goes on reading a button that was once pending as just "busy".
+    <Touchable
+      aria-label={label}
+      aria-busy={pending}
+      style={[styles.button, styles[variant], style]}
+      {...props}
+    >
       <View style={[styles.face, pending && styles.unseen]}>
         {icon && <Icon name={icon} tone={tone} />}
         <Text size="label" weight="medium" tone={tone} style={styles.label}>

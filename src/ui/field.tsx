@@ -1,5 +1,5 @@
 import { useId, useState, type Ref } from "react";
-import { TextInput, View, type TextInputProps } from "react-native";
+import { Platform, TextInput, View, type TextInputProps } from "react-native";
 import { themedStyles, useColors } from "./appearance";
 import { Message } from "./message";
 import { Text, useTypography } from "./text";
@@ -8,21 +8,49 @@ import { radius, space, TARGET } from "./theme";
 interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
   label: string;
+  /** Otherwise the label is only spoken. */
+  showsLabel?: boolean;
   digits?: boolean;
   error?: string | null;
 }
 
-/** A text box with its error below it. The label is only spoken. */
-export function Input({ label, digits, error, style, onFocus, ...props }: InputProps) {
+// TalkBack drops a filled box's own label. It reads a text that labels the box, unless that is hidden.
+const NEEDS_LABEL_TEXT = Platform.OS === "android";
+
+/** A text box with its error below it. */
+export function Input({
+  label,
+  showsLabel,
+  digits,
+  error,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps) {
   const styles = useStyles();
   const colors = useColors();
   const typography = useTypography({ digits });
+  const labelId = useId();
   const errorId = useId();
   const [isFocused, setFocused] = useState(false);
   return (
     <View style={styles.field}>
+      {(showsLabel || NEEDS_LABEL_TEXT) && (
+        <Text
+          id={labelId}
+          aria-hidden={!NEEDS_LABEL_TEXT}
+          size="label"
+          weight="medium"
+          tone="muted"
+          style={!showsLabel && styles.unseen}
+        >
+          {label}
+        </Text>
+      )}
       <TextInput
         aria-label={label}
+        aria-labelledby={NEEDS_LABEL_TEXT ? labelId : undefined}
         aria-invalid={Boolean(error)}
         aria-describedby={error ? errorId : undefined}
         allowFontScaling={false}
@@ -31,7 +59,10 @@ export function Input({ label, digits, error, style, onFocus, ...props }: InputP
           setFocused(true);
           onFocus?.(event);
         }}
-        onBlur={() => setFocused(false)}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
         style={[
           typography,
           styles.input,
@@ -48,18 +79,12 @@ export function Input({ label, digits, error, style, onFocus, ...props }: InputP
 }
 
 export function Field(props: InputProps) {
-  return (
-    <View style={useStyles().field}>
-      <Text aria-hidden size="label" weight="medium" tone="muted">
-        {props.label}
-      </Text>
-      <Input {...props} />
-    </View>
-  );
+  return <Input showsLabel {...props} />;
 }
 
 const useStyles = themedStyles((colors) => ({
   field: { gap: space.xs },
+  unseen: { position: "absolute", width: 1, height: 1, color: "transparent" },
   input: {
     minHeight: TARGET,
     paddingHorizontal: space.md,
