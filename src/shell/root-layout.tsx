@@ -4,11 +4,9 @@ import { useFonts } from "expo-font";
 import { Stack } from "expo-router";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { fonts } from "@/ui/theme";
-import { FailurePage } from "./failure-page";
 import { Frame } from "./frame";
-import { retryLoad } from "./host";
+import { LoadFailurePage } from "./load-failure-page";
 import { useStartup } from "./startup";
 import { useLanguage } from "./use-language";
 
@@ -17,7 +15,6 @@ void preventAutoHideAsync();
 const FONT_FILES = { [fonts.regular]: Inter_400Regular, [fonts.medium]: Inter_500Medium };
 
 function Screens() {
-  const { t } = useTranslation();
   const startup = useStartup();
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   // Without its font the app still dials.
@@ -28,15 +25,7 @@ function Screens() {
   }, [isLoading]);
 
   if (isLoading) return null;
-  if (startup !== "ready") {
-    return (
-      <FailurePage
-        title={t("failure.loadTitle")}
-        cause={t(`failure.${startup}`)}
-        onRetry={retryLoad}
-      />
-    );
-  }
+  if (startup !== "ready") return <LoadFailurePage cause={startup} />;
   return <Stack screenOptions={{ headerShown: false }} />;
 }
 

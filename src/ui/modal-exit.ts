@@ -19,5 +19,3 @@ export function useModalExit(onExit: (() => void) | undefined): ModalProps {
 export async function waitForPickerExit(): Promise<void> {
   if (MUST_WAIT) await new Promise((done) => setTimeout(done, PICKER_EXIT_MS));
 }
-
-export { waitForPickerExit as waitForModalExit };
