@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { Button } from "@/ui/button";
-import { Card, rowPadding } from "@/ui/card";
+import { View } from "react-native";
+import { Button, shareRow } from "@/ui/button";
+import { Card } from "@/ui/card";
 import { OpenSettingsButton } from "@/ui/open-settings-button";
 import { Sheet } from "@/ui/sheet";
 import { Text } from "@/ui/text";
-import { Touchable } from "@/ui/touchable";
-import { describeLabel } from "./number-label";
+import { NumberRow } from "./number-row";
 import type { AddEntryFlow } from "./use-add-entry";
 
 interface FlowProps {
@@ -47,33 +47,41 @@ export function AddEntrySheets({ flow }: FlowProps) {
   }
 
   if (typeof step === "string") {
+    const waysOn = (
+      <>
+        {step === "denied" && (
+          <View style={shareRow}>
+            <OpenSettingsButton variant="outlined" />
+          </View>
+        )}
+        {step === "failed" && (
+          <Button label={t("common.retry")} onPress={flow.pick.run} style={shareRow} />
+        )}
+        <Button
+          variant="filled"
+          label={t("add.manually")}
+          onPress={flow.addNumber}
+          style={shareRow}
+        />
+      </>
+    );
     return (
-      <Sheet key="explanation" title={t("add.pick")} {...closing}>
+      <Sheet key="explanation" title={t("add.pick")} action={waysOn} {...closing}>
         <Text>{t(`add.${step}`)}</Text>
-        <Button variant="filled" label={t("add.manually")} onPress={flow.addNumber} />
-        {step === "denied" && <OpenSettingsButton variant="outlined" />}
-        {step === "failed" && <Button label={t("common.retry")} onPress={flow.pick.run} />}
       </Sheet>
     );
   }
 
   return (
     <Sheet key="numbers" title={t("add.chooseNumber")} {...closing}>
-      <Text tone="muted">{step.name}</Text>
+      {step.name ? <Text tone="muted">{step.name}</Text> : null}
       <Card>
         {step.numbers.map((number, position) => (
-          <Touchable
+          <NumberRow
             key={position}
+            number={number}
             onPress={() => flow.chooseNumber(step, number)}
-            style={rowPadding}
-          >
-            <Text digits>{[number.phone, number.extension].filter(Boolean).join(", ")}</Text>
-            {number.label ? (
-              <Text size="label" tone="muted">
-                {describeLabel(t, number.label)}
-              </Text>
-            ) : null}
-          </Touchable>
+          />
         ))}
       </Card>
     </Sheet>

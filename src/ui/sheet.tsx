@@ -7,7 +7,7 @@ import { Button, ButtonRow, shareRow } from "./button";
 import { Message } from "./message";
 import { SheetFrame } from "./sheet-frame";
 import { Text } from "./text";
-import { PINNED_SCALE, space } from "./theme";
+import { COLUMN_WIDTH, PINNED_SCALE, space, typeSize } from "./theme";
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -34,10 +34,19 @@ function useIsRoomy(): boolean {
   return useWindowDimensions().height - top - bottom >= ROOMY_HEIGHT * scale;
 }
 
+/** The width of a line of text in a card in a sheet. */
+export function useSheetLineWidth(): number {
+  const { left, right } = useSafeAreaInsets();
+  return Math.min(useWindowDimensions().width - left - right, COLUMN_WIDTH) - 4 * space.lg - 2;
+}
+
+const LONG_WORD_EMS = 7;
+
 /** Open for as long as it is mounted. The buttons stay put while the body scrolls. */
 export function Sheet({ title, error, footnote, pendingLabel, children, ...props }: SheetProps) {
   const { t } = useTranslation();
   const isRoomy = useIsRoomy();
+  const lineWidth = useSheetLineWidth();
 
   function onClose(): void {
     if (!pendingLabel) props.onClose();
@@ -63,12 +72,13 @@ export function Sheet({ title, error, footnote, pendingLabel, children, ...props
       {isRoomy && heading}
       <ScrollView
         tabIndex={0}
+        persistentScrollbar
         keyboardShouldPersistTaps="handled"
         style={styles.body}
         contentContainerStyle={styles.content}
       >
         {!isRoomy && heading}
-        {children}
+        <CapTextScale at={lineWidth / (LONG_WORD_EMS * typeSize.body)}>{children}</CapTextScale>
       </ScrollView>
       <View style={styles.pinned}>
         <CapTextScale at={isRoomy ? PINNED_SCALE : 1}>

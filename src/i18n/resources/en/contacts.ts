@@ -7,6 +7,7 @@ export const contacts = {
     number: "Add number",
     manually: "Add number manually",
     chooseNumber: "Choose a number",
+    extension: "ext. {{extension}}",
     denied:
       "Contacts permission is used only to copy the one contact you pick. Your contacts are never changed.",
     unavailable: "Picking a contact needs a phone. Here you can type the number instead.",

@@ -10,6 +10,7 @@ export const contacts: Translated<typeof english> = {
     number: "Añadir número",
     manually: "Añadir número a mano",
     chooseNumber: "Elige un número",
+    extension: "ext. {{extension}}",
     denied:
       "El permiso de Contactos solo se usa para copiar el contacto que elijas. Tus contactos nunca se modifican.",
     unavailable: "Para elegir un contacto hace falta un teléfono. Aquí puedes escribir el número.",

@@ -10,6 +10,7 @@ export const contacts: Translated<typeof english> = {
     number: "Ajouter un numéro",
     manually: "Saisir le numéro",
     chooseNumber: "Choisissez un numéro",
+    extension: "poste {{extension}}",
     denied:
       "L’autorisation Contacts sert uniquement à copier le contact choisi. Vos contacts ne sont jamais modifiés.",
     unavailable: "Choisir un contact nécessite un téléphone. Ici, vous pouvez saisir le numéro.",

@@ -10,6 +10,7 @@ export const contacts: Translated<typeof english> = {
     number: "Adicionar número",
     manually: "Digitar o número",
     chooseNumber: "Escolha um número",
+    extension: "ramal {{extension}}",
     denied:
       "A permissão de Contatos serve apenas para copiar o contato que você escolher. Seus contatos nunca são alterados.",
     unavailable: "Para escolher um contato é preciso um telefone. Aqui você pode digitar o número.",
