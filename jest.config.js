@@ -27,4 +27,9 @@ function projectFor(platform) {
   };
 }
 
-module.exports = { projects: ["android", "ios"].map(projectFor), testTimeout: 300_000 };
+module.exports = {
+  projects: ["android", "ios"].map(projectFor),
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: "100%",
+  testTimeout: 300_000,
+};
