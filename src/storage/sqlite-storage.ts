@@ -30,9 +30,9 @@ function setDraftSql(text: string): string[] {
 
 const WRITES = [
   ["deleteEntries", deleteSql("SpeedDial")],
-  ["putEntries", putSql("SpeedDial", Object.keys(ENTRY_COLUMNS))],
+  ["putEntries", putSql("SpeedDial", ENTRY_COLUMNS)],
   ["deleteNotes", deleteSql("Note")],
-  ["putNotes", putSql("Note", Object.keys(NOTE_COLUMNS))],
+  ["putNotes", putSql("Note", NOTE_COLUMNS)],
   ["deleteDrafts", ...setDraftSql("NULL")],
   ["putDrafts", ...setDraftSql("value ->> 'text'")],
 ] satisfies [keyof Change, ...string[]][];
