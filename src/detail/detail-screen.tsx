@@ -1,59 +1,67 @@
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { FlatList, View, type ListRenderItemInfo, type ScrollViewProps } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { CallEntryButton } from "@/calling/call-entry-button";
 import { LeaveScreen } from "@/entries/leave-screen";
-import type { Note } from "@/model/records";
-import { NoteComposer } from "@/notes/note-composer";
-import { NoteRow } from "@/notes/note-row";
-import { useEntry, useNotes } from "@/store/app-store";
-import { Header, Page, pageContent } from "@/ui/page";
-import { SectionTitle } from "@/ui/text";
-import { space, TARGET } from "@/ui/theme";
-import { useGoBack } from "@/ui/use-go-back";
-import { EntrySummary } from "./entry-summary";
+import { NoteComposer } from "@/notes/editor/note-composer";
+import { NoteList } from "@/notes/list/note-list";
+import { useEntry } from "@/store/app-store";
+import { CapTextScale } from "@/ui/appearance";
+import { Button } from "@/ui/button";
+import { Page } from "@/ui/page";
+import { COLUMN_WIDTH, space, typeSize } from "@/ui/theme";
+import { DetailHeader } from "./detail-header";
+import { EntrySummary, WORD_EMS } from "./entry-summary";
 
-// The offset keeps the button under a note's field above the keyboard too.
-function renderScroller(props: ScrollViewProps) {
-  return <KeyboardAwareScrollView bottomOffset={2 * TARGET} {...props} />;
-}
-
-function renderNote({ item }: ListRenderItemInfo<Note>) {
-  return <NoteRow note={item} />;
-}
+type DetailParams = Record<"id", string> & Partial<Record<"focus" | "query" | "added", string>>;
 
 export function DetailScreen() {
   const { t } = useTranslation();
-  const { id, focus } = useLocalSearchParams<{ id: string; focus?: string }>();
+  const { id, focus, query = "", added } = useLocalSearchParams<DetailParams>();
   const entry = useEntry(id);
-  const notes = useNotes(id);
-  const goBack = useGoBack();
-  const { bottom } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const pageWidth = useWindowDimensions().width - insets.left - insets.right;
+  const width = Math.min(pageWidth, COLUMN_WIDTH) - 2 * space.lg;
   if (!entry) return <LeaveScreen />;
 
   const top = (
-    <View style={[pageContent, { gap: space.sm }]}>
-      <EntrySummary entry={entry} />
-      <SectionTitle>{t("notes.title")}</SectionTitle>
+    <View style={styles.top}>
+      <View style={styles.entry}>
+        <EntrySummary entry={entry} width={width} />
+        <CallEntryButton entry={entry} />
+        {added === "1" && (
+          <Button
+            testID="add-another"
+            icon="add"
+            label={t("detail.addAnother")}
+            // In this screen's place, so that twenty new entries leave one step back, not twenty.
+            onPress={() => router.replace("/edit")}
+          />
+        )}
+      </View>
       <NoteComposer entryId={id} autoFocus={focus === "note"} />
     </View>
   );
   return (
     <Page>
-      <Header title={t("detail.title")} onBack={goBack} />
-      <FlatList
-        data={notes}
-        renderItem={renderNote}
-        renderScrollComponent={renderScroller}
-        ListHeaderComponent={top}
-        initialNumToRender={5}
-        windowSize={5}
-        // Android would detach a focused field that scrolls out of view.
-        removeClippedSubviews={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: bottom + space.lg }}
-      />
+      <DetailHeader entry={entry} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={insets.top}
+        style={[styles.body, { marginBottom: insets.bottom }]}
+      >
+        <CapTextScale at={width / (WORD_EMS * typeSize.body)}>
+          <NoteList key={id} entry={entry} query={query} width={width} header={top} />
+        </CapTextScale>
+      </KeyboardAvoidingView>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  top: { paddingHorizontal: space.lg },
+  entry: { gap: space.md },
+});

@@ -1,74 +1,71 @@
-import { router } from "expo-router";
-import { useState } from "react";
+import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { CallMessage } from "@/calling/call-message";
-import { calls, useCallProblem } from "@/calling/calls";
-import { DeleteEntrySheet } from "@/entries/delete-entry-sheet";
+import { View } from "react-native";
 import type { SpeedDial } from "@/model/records";
-import { Button, ButtonRow, shareRow } from "@/ui/button";
-import { Card } from "@/ui/card";
-import { Settling } from "@/ui/settling";
+import { CapTextScale, themedStyles, useTextScale } from "@/ui/appearance";
 import { Text } from "@/ui/text";
-import { radius, space } from "@/ui/theme";
-import { useSteadyTap } from "@/ui/use-steady-tap";
-import { ValueRow } from "@/ui/value-row";
+import { radius, space, typeSize } from "@/ui/theme";
+
+/** The width of a word of fourteen letters. Text stops growing where one would break. */
+export const WORD_EMS = 8;
+const NAME_WIDTH = WORD_EMS * typeSize.title;
 
 interface EntrySummaryProps {
   entry: SpeedDial;
+  width: number;
 }
 
-export function EntrySummary({ entry }: EntrySummaryProps) {
+export function EntrySummary({ entry, width }: EntrySummaryProps) {
   const { t } = useTranslation();
-  const tap = useSteadyTap(entry, calls.call);
-  const problem = useCallProblem(entry.id);
-  const [isDeleting, setDeleting] = useState(false);
+  const styles = useStyles();
+  const scale = Math.min(useTextScale(), width / NAME_WIDTH);
+  const source = t(entry.sourceContactId ? "detail.picked" : "detail.typed");
+  const facts = [entry.jobTitle, entry.company, source].filter((fact) => fact !== null);
   return (
-    <Settling style={styles.summary}>
-      <Text selectable size="title">
-        {entry.name}
+    <View style={styles.summary}>
+      <CapTextScale at={scale}>
+        <View style={styles.title}>
+          <View style={styles.code}>
+            <Text digits size="title" weight="medium">
+              {entry.code}
+            </Text>
+          </View>
+          <Text
+            selectable
+            role="heading"
+            aria-level={1}
+            size="title"
+            style={[styles.name, { flexBasis: NAME_WIDTH * scale }]}
+          >
+            {entry.name}
+          </Text>
+        </View>
+        <Text selectable digits size="lead">
+          {entry.phone}
+        </Text>
+      </CapTextScale>
+      <Text selectable size="caption" tone="muted">
+        {facts.map((fact, position) => (
+          <Fragment key={position}>
+            {position > 0 && "\u00a0· "}
+            <Text size="caption" tone="muted">
+              {fact}
+            </Text>
+          </Fragment>
+        ))}
       </Text>
-      <Button
-        testID="call-entry"
-        variant="filled"
-        icon="call"
-        label={t("common.call")}
-        style={styles.call}
-        {...tap}
-      />
-      {problem && <CallMessage problem={problem} />}
-      <Card>
-        <ValueRow digits label={t("fields.code")} value={entry.code} />
-        <ValueRow digits label={t("fields.phone")} value={entry.phone} />
-        {entry.jobTitle !== null && (
-          <ValueRow label={t("fields.jobTitle")} value={entry.jobTitle} />
-        )}
-        {entry.company !== null && <ValueRow label={t("fields.company")} value={entry.company} />}
-        <ValueRow
-          label={t("detail.source")}
-          value={t(entry.sourceContactId ? "detail.picked" : "detail.typed")}
-        />
-      </Card>
-      <ButtonRow>
-        <Button
-          testID="edit-entry"
-          label={t("common.edit")}
-          onPress={() => router.navigate({ pathname: "/edit", params: { id: entry.id } })}
-          style={shareRow}
-        />
-        <Button
-          testID="delete-entry"
-          label={t("common.delete")}
-          onPress={() => setDeleting(true)}
-          style={shareRow}
-        />
-      </ButtonRow>
-      {isDeleting && <DeleteEntrySheet entry={entry} onClose={() => setDeleting(false)} />}
-    </Settling>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  summary: { gap: space.md, marginBottom: space.sm },
-  call: { minHeight: 64, borderRadius: radius.lg, userSelect: "none" },
-});
+const useStyles = themedStyles((colors) => ({
+  summary: { gap: space.xs },
+  title: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start", columnGap: space.md },
+  code: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    backgroundColor: colors.well,
+    borderRadius: radius.sm,
+  },
+  name: { flexGrow: 1, flexShrink: 1, minWidth: 0, paddingVertical: space.xs },
+}));

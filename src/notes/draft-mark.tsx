@@ -1,7 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { useDirectory } from "@/store/app-store";
 import { draftCountOf } from "@/store/directory";
-import { Text } from "@/ui/text";
+import { Text, type TextProps } from "@/ui/text";
+
+const WRAP = { maxWidth: "100%" } as const;
+
+export function DraftLabel(props: TextProps) {
+  return <Text size="caption" weight="medium" tone="warning" style={WRAP} {...props} />;
+}
 
 interface DraftMarkProps {
   entryId: string;
@@ -11,10 +17,5 @@ interface DraftMarkProps {
 export function DraftMark({ entryId }: DraftMarkProps) {
   const { t } = useTranslation();
   const hasDraft = useDirectory((directory) => draftCountOf(directory, entryId) > 0);
-  if (!hasDraft) return null;
-  return (
-    <Text testID="draft-mark" size="caption" weight="medium" tone="warning">
-      {t("notes.draft")}
-    </Text>
-  );
+  return hasDraft && <DraftLabel testID="draft-mark">{t("notes.draft")}</DraftLabel>;
 }
