@@ -86,6 +86,7 @@ test("a name, job title or company loses line breaks and direction overrides", (
   };
   const clean = "Ana Ruiz Ltd";
   expect(checkEntry(input).value).toMatchObject({ name: clean, jobTitle: clean, company: clean });
+  expect(checkName("Ana\tRuiz").value).toBe("Ana Ruiz");
   expect(checkName("علی\u200cرضا").value).toBe("علی\u200cرضا");
 });
 

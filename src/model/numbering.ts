@@ -1,4 +1,5 @@
 import type * as Library from "libphonenumber-js/min";
+import { digitsOf } from "./digits";
 
 /** What the countries that share a calling code have in common. */
 export interface NumberingPlan {
@@ -18,7 +19,7 @@ export interface InternationalNumber {
 export type LengthDoubt = "tooLong" | "tooShort";
 
 /** Every trunk prefix in use. The library says which of them a plan has. */
-export const TRUNK_PREFIXES = ["0", "1", "8", "06", "80"];
+const TRUNK_PREFIXES = ["0", "1", "8", "06", "80"];
 
 /** The most digits that a number has, with its calling code (ITU-T E.164). */
 export const MOST_DIGITS = 15;
@@ -102,6 +103,20 @@ export function isCallAbroad(digits: string): boolean {
     const number = prefix.test(digits) && splitCallingCode(digits.replace(prefix, ""));
     return number && isValid(number.plan, number.national);
   });
+}
+
+/** The digits dialed at home for a whole number. Argentina's mobiles differ by more than a prefix. */
+export function dialedAtHome({ plan, national }: InternationalNumber): string | null {
+  const number = isValid(plan, national) ? parse(`+${plan.callingCode}${national}`) : null;
+  return number ? digitsOf(number.formatNational()) : null;
+}
+
+/** The reverse: what follows the calling code, for digits dialed at home. */
+export function dialedFromAbroad({ callingCode }: NumberingPlan, digits: string): string | null {
+  const number = library().parsePhoneNumberFromString(digits, { defaultCallingCode: callingCode });
+  return number?.isValid() && number.countryCallingCode === callingCode
+    ? number.nationalNumber
+    : null;
 }
 
 function withoutPunctuation(phone: string): string {

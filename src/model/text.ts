@@ -38,7 +38,9 @@ export function tidyText(input: string): string {
 
 /** One line, which cannot turn the text around it backwards. */
 export function tidyLabel(input: string): string {
-  return tidyText(input.replace(DIRECTION_OVERRIDES, "").replace(LINE_BREAKS, " "));
+  return tidyText(
+    input.replace(DIRECTION_OVERRIDES, "").replace(LINE_BREAKS, " ").replaceAll("\t", " "),
+  );
 }
 
 export function countCharacters(text: string): number {

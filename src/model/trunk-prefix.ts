@@ -1,6 +1,7 @@
 import { digitsOf } from "./digits";
 import { isValid, splitCallingCode, type InternationalNumber } from "./numbering";
 
+const DIGITS = "0123456789";
 const EXIT = /^[( ]*(?:\+|00|011)/;
 const OPENING = /[ -]*\([ -]*$/;
 const CLOSING = /^[ -]*\)[ -]*/;
@@ -17,7 +18,9 @@ export function readInternational(phone: string): InternationalNumber | null {
 
 /** The place of the digit that has `count - 1` digits after it. */
 function placeFromEnd(phone: string, count: number): number {
-  return phone.search(new RegExp(`(?:\\d\\D*){${count}}$`));
+  let place = phone.length;
+  for (let left = count; left > 0;) if (DIGITS.includes(phone.charAt(--place))) left--;
+  return place;
 }
 
 /** Takes out a prefix that is dialed only at home, such as the zero of +44 (0)20. */
