@@ -2,37 +2,40 @@ import { memo, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { openEntry } from "@/entries/open-entry";
-import type { SpeedDial } from "@/model/records";
-import { useTextScale } from "@/ui/appearance";
+import type { Note, SpeedDial } from "@/model/records";
+import { DraftMark } from "@/notes/draft-mark";
+import type { Term } from "@/search/query";
+import { CapTextScale } from "@/ui/appearance";
 import { MarkedText } from "@/ui/marked-text";
-import { Text } from "@/ui/text";
-import { PINNED_SCALE, space } from "@/ui/theme";
+import { space } from "@/ui/theme";
 import { Touchable } from "@/ui/touchable";
-import { useSteadyTap } from "@/ui/use-steady-tap";
 import { passagesFor } from "./passages";
-import type { Word } from "@/search/query";
-import type { Searchable } from "@/search/search";
 import { SwipeToDelete } from "./swipe-to-delete";
+import type { RowLayout } from "./use-row-layout";
 
-interface EntryRowProps extends Pick<Searchable, "entry" | "notes"> {
-  words: Word[];
+interface EntryRowProps extends RowLayout {
+  entry: SpeedDial;
+  notes: readonly Note[];
+  query: string;
+  terms: Term[];
   isSwiped: boolean;
-  onSwipe(entryId: string | null): void;
-  onDelete(entry: SpeedDial): void;
+  onSwipe: (entryId: string | null) => void;
+  onDelete: (entry: SpeedDial) => void;
 }
 
 export const EntryRow = memo(function EntryRow({
   entry,
   notes,
-  words,
+  query,
+  terms,
+  codeWidth,
+  scale,
   isSwiped,
   onSwipe,
   onDelete,
 }: EntryRowProps) {
   const { t } = useTranslation();
-  const isStacked = useTextScale() > PINNED_SCALE;
-  const { name, phone, others } = passagesFor(entry, notes, words);
-  const tap = useSteadyTap(entry, ({ id }) => (isSwiped ? onSwipe(null) : openEntry(id)));
+  const { code, name, phone, others } = passagesFor(entry, notes, terms);
   const onOpenChange = useCallback(
     (isOpen: boolean) => onSwipe(isOpen ? entry.id : null),
     [onSwipe, entry.id],
@@ -41,28 +44,36 @@ export const EntryRow = memo(function EntryRow({
     <SwipeToDelete isOpen={isSwiped} onOpenChange={onOpenChange} onDelete={() => onDelete(entry)}>
       <Touchable
         testID={`entry-${entry.code}`}
+        subject={entry.id}
+        ignoresSwipes
+        onPress={() => (isSwiped ? onSwipe(null) : openEntry(entry.id, query.trim()))}
         accessibilityActions={[{ name: "delete", label: t("common.delete") }]}
         onAccessibilityAction={() => onDelete(entry)}
-        {...tap}
-        style={[styles.row, !isStacked && styles.columns]}
+        style={[styles.row, codeWidth !== null && styles.columns]}
       >
-        <Text digits weight="medium" style={styles.code}>
-          {entry.code}
-        </Text>
-        <View style={styles.words}>
-          <MarkedText {...name} style={styles.line} />
-          <MarkedText {...phone} digits size="label" tone="muted" />
-          {others.map((passage, position) => (
-            <MarkedText
-              key={position}
-              {...passage}
-              size="label"
-              tone="muted"
-              numberOfLines={2}
-              style={styles.line}
-            />
-          ))}
-        </View>
+        <CapTextScale at={scale}>
+          <MarkedText
+            {...code}
+            digits
+            weight="medium"
+            style={[styles.code, { minWidth: codeWidth }]}
+          />
+          <View style={styles.words}>
+            <MarkedText {...name} style={styles.line} />
+            <MarkedText {...phone} digits size="label" tone="muted" />
+            {others.map((passage, position) => (
+              <MarkedText
+                key={position}
+                {...passage}
+                size="label"
+                tone="muted"
+                numberOfLines={2}
+                style={styles.line}
+              />
+            ))}
+            <DraftMark entryId={entry.id} />
+          </View>
+        </CapTextScale>
       </Touchable>
     </SwipeToDelete>
   );
@@ -71,7 +82,7 @@ export const EntryRow = memo(function EntryRow({
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },
   columns: { flexDirection: "row", gap: space.md },
-  code: { minWidth: 48, flexShrink: 0 },
+  code: { flexShrink: 0 },
   words: { flexGrow: 1, flexShrink: 1 },
   line: { textAlign: "left" },
 });

@@ -1,37 +1,43 @@
-import { useDeferredValue, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, useWindowDimensions, type ListRenderItemInfo } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AddEntrySheets } from "@/contacts/add-entry-sheets";
 import { useAddEntry } from "@/contacts/use-add-entry";
 import { DeleteEntrySheet } from "@/entries/delete-entry-sheet";
 import type { SpeedDial } from "@/model/records";
+import { notesOf } from "@/store/directory";
 import { Button } from "@/ui/button";
 import { Message } from "@/ui/message";
 import { Header, Page } from "@/ui/page";
 import { space } from "@/ui/theme";
 import { EntryRow } from "./entry-row";
-import type { Searchable } from "@/search/search";
 import { SearchField } from "./search-field";
-import { useFoundEntries } from "./use-found-entries";
+import { useFoundEntries, useListedDirectory } from "./use-found-entries";
+import { useQuery } from "./use-query";
+import { useRowLayout } from "./use-row-layout";
+import { useTopRowsFirst } from "./use-top-rows-first";
 
 const LOWEST_ROW = 68;
 
 // Keyed by place, so that typing refills the rows on screen and does not rebuild them.
-function placeOf(_: Searchable, position: number): string {
+function placeOf(_: SpeedDial, position: number): string {
   return String(position);
 }
 
 export function ListScreen() {
   const { t } = useTranslation();
-  const list = useRef<FlatList<Searchable>>(null);
-  const [query, setQuery] = useState("");
+  const { top } = useSafeAreaInsets();
+  const list = useRef<FlatList<SpeedDial>>(null);
+  const directory = useListedDirectory();
+  const [query, setQuery] = useQuery(directory.entries);
   const [swipedId, setSwipedId] = useState<string | null>(null);
   const [doomed, setDoomed] = useState<SpeedDial | null>(null);
-  const { found, isListEmpty } = useFoundEntries(query);
-  const lagging = useDeferredValue(found);
-  const { height } = useWindowDimensions();
-  const rowsInView = Math.ceil(height / LOWEST_ROW);
+  const found = useFoundEntries(directory, query);
+  const rowsInView = Math.ceil(useWindowDimensions().height / LOWEST_ROW);
+  const resultsAt = useTopRowsFirst(found, rowsInView);
+  const layout = useRowLayout(directory.index);
   const addFlow = useAddEntry();
 
   function changeQuery(text: string): void {
@@ -45,20 +51,27 @@ export function ListScreen() {
     setSwipedId(null);
   }
 
-  function renderRow({ item, index }: ListRenderItemInfo<Searchable>) {
-    // Typing shows the top of the list, so the rows below the screen can follow a moment later.
-    const source = index >= rowsInView && query !== "" && lagging.hits[index] ? lagging : found;
-    const { entry, notes } = source.hits[index] ?? item;
+  function renderRow({ item, index }: ListRenderItemInfo<SpeedDial>) {
+    const results = resultsAt(index);
+    const entry = results.entries[index] ?? item;
     return (
       <EntryRow
         entry={entry}
-        notes={notes}
-        words={source.words}
+        notes={notesOf(directory, entry.id)}
+        query={results.query}
+        terms={results.terms}
+        {...layout}
         isSwiped={entry.id === swipedId}
         onSwipe={setSwipedId}
         onDelete={setDoomed}
       />
     );
+  }
+
+  function describeEnd(): string | null {
+    if (!found.isComplete) return t("list.searching");
+    if (found.entries.length > 0) return null;
+    return found.terms.length > 0 ? t("list.noMatch", { query: query.trim() }) : t("add.empty");
   }
 
   const addButton = (
@@ -70,24 +83,27 @@ export function ListScreen() {
       onPress={addFlow.showOptions}
     />
   );
-  const isNoMatch = !isListEmpty || found.words.length > 0;
+  const end = describeEnd();
   return (
     <Page>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      {/* It measures from its parent, which starts below the status bar. */}
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
         <Header title={t("tabs.list")} action={addButton} />
         <SearchField query={query} onChange={changeQuery} />
         <FlatList
           ref={list}
-          data={found.hits}
+          data={found.entries}
           keyExtractor={placeOf}
           initialNumToRender={rowsInView}
           windowSize={3}
           keyboardShouldPersistTaps="handled"
           renderItem={renderRow}
-          ListEmptyComponent={
-            <Message size="body" tone="muted" style={styles.empty}>
-              {isNoMatch ? t("list.noMatch", { query: query.trim() }) : t("add.empty")}
-            </Message>
+          ListFooterComponent={
+            end === null ? null : (
+              <Message size="body" tone="muted" style={styles.end}>
+                {end}
+              </Message>
+            )
           }
         />
       </KeyboardAvoidingView>
@@ -99,5 +115,5 @@ export function ListScreen() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  empty: { padding: space.xl, textAlign: "center" },
+  end: { padding: space.xl, textAlign: "center" },
 });

@@ -15,12 +15,12 @@ function bracket({ text, marks }) {
 
 function rowFor({ notes = [], ...fields }, query) {
   const entry = entryWith("1", { name: "Ana", phone: "(202) 555-0143", ...fields });
-  const { name, phone, others } = passagesFor(
+  const { code, name, phone, others } = passagesFor(
     entry,
     notes.map((text) => noteOn(entry, text)),
     parseQuery(query),
   );
-  return [name, phone, ...others].map(bracket).filter((line) => line.includes("["));
+  return [code, name, phone, ...others].map(bracket).filter((line) => line.includes("["));
 }
 
 test.each([
@@ -34,6 +34,19 @@ test.each([
     ["[Gérante]", "[gate] [blue]"],
   ],
   [{ notes: ["ask for Ana"] }, "ana", ["[Ana]"]],
+  [{ name: "Seán O’Brien" }, "obri", ["Seán [O’Bri]en"]],
+  [{ name: "김미주" }, "밎", ["김[미주]"]],
+  [{ name: "ヤマダ" }, "まだ", ["ヤ[マダ]"]],
+  [{ name: "𝐀𝐧𝐚 𝐑𝐮𝐢𝐳" }, "ui", ["𝐀𝐧𝐚 𝐑[𝐮𝐢]𝐳"]],
+  [{ phone: "555" }, "1", ["[1]"]],
+  [{ phone: "+44 20 7946 0958" }, "020 79", ["+[44 20 79]46 0958"]],
+  [{ phone: "06 39 98 12 34" }, "+33 6 39", ["[06 39] 98 12 34"]],
+  [{ notes: ["blue van", "gate shut", "blue gate"] }, "gate blue", ["[blue] [gate]"]],
+  [
+    { notes: [`gate ${"far away ".repeat(30)}is blue`] },
+    "blue gate",
+    [`[gate] ${"far away ".repeat(12)}far awa…`, "…far away is [blue]"],
+  ],
   [{}, "25550", ["(20[2) 555-0]143"]],
   [{ notes: [`${"far away ".repeat(30)}the side gate is blue`] }, "blue", ["…side gate is [blue]"]],
 ])("%j found by %j shows %j", (person, query, lines) => {

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { QUERY_LIMIT } from "@/search/query";
 import { IconButton } from "@/ui/button";
 import { Input } from "@/ui/field";
 import { space, TARGET } from "@/ui/theme";
@@ -18,6 +19,7 @@ export function SearchField({ query, onChange }: SearchFieldProps) {
         label={t("list.searchLabel")}
         placeholder={t("list.search")}
         value={query}
+        maxLength={QUERY_LIMIT}
         onChangeText={onChange}
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,24 +1,46 @@
 import { digitsOf } from "@/model/digits";
-import { toPlainDialText } from "@/model/phone";
 import { fold } from "./fold";
+import { patternFor } from "./kana-and-hangul";
 
-export interface Word {
-  text: string;
-  /** Set when the word could be part of a phone number. */
-  digits: string | null;
+export const QUERY_LIMIT = 500;
+
+interface WordTerm {
+  kind: "word";
+  words: [string];
+  /** Set when the word has other spellings than its own. */
+  pattern: RegExp | null;
 }
 
-const NUMBER_PART = /^[+()/-]*\d[\d+()/-]*$/;
-
-export function parseQuery(query: string): Word[] {
-  const texts = new Set(fold(query).match(/\S+/g));
-  return [...texts].map((text) => {
-    const digits = NUMBER_PART.test(toPlainDialText(text)) ? digitsOf(text) : null;
-    return { text, digits };
-  });
+/** Neighbouring words of digits and phone punctuation. */
+export interface NumberTerm {
+  kind: "number";
+  words: string[];
+  digits: string;
 }
 
-/** Whether every entry that has `word` also has `other`. "(2" does not imply "(". */
-export function implies(word: Word, other: Word): boolean {
-  return word.text.includes(other.text) && (word.digits === null || other.digits !== null);
+export type Term = WordTerm | NumberTerm;
+
+const NUMBER_OR_WORD = /((?:[\d+()./-]+(?:\s+|$))+)|\S+/g;
+
+function wordTerm(word: string): WordTerm {
+  return { kind: "word", words: [word], pattern: patternFor(word) };
+}
+
+export function parseQuery(query: string): Term[] {
+  const terms: Term[] = [];
+  for (const [text, number] of fold(query.slice(0, QUERY_LIMIT)).matchAll(NUMBER_OR_WORD)) {
+    const words = text.trim().split(/\s+/);
+    const digits = digitsOf(number ?? "");
+    if (digits === "") terms.push(...words.map(wordTerm));
+    else terms.push({ kind: "number", words, digits });
+  }
+  return terms;
+}
+
+/** Whether every text that has `term` also has `other`. "(2" does not imply "(". */
+export function implies(term: Term, other: Term): boolean {
+  if (term.kind === "number" && !(other.kind === "number" && term.digits.includes(other.digits))) {
+    return false;
+  }
+  return other.words.every((part) => term.words.some((word) => word.includes(part)));
 }

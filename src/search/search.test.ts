@@ -1,5 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import { inListOrder } from "@/model/code-index";
+import { EXAMPLES } from "@/model/examples.testkit";
 import { entryWith, noteOn } from "@/model/records.testkit";
 import { applyChange } from "@/store/directory";
 import { directoryOf } from "@/store/store.testkit";
@@ -8,8 +10,11 @@ import { fold } from "./fold";
 import { parseQuery } from "./query";
 import { createSearch } from "./search";
 
-function namesFound(search, query) {
-  return search(parseQuery(query)).map(({ entry }) => entry.name);
+function searchIn(directory) {
+  const search = createSearch(directory);
+  while (search.prepareMore());
+  const entries = inListOrder(directory.index);
+  return (query) => search.find(parseQuery(query)).places.map((place) => entries[place].name);
 }
 
 const MORE = [
@@ -27,15 +32,59 @@ const MORE = [
     found: true,
   },
   { entry: { name: "Bob", company: "Depot" }, query: "bobdepot", found: false },
+  { entry: { name: "D´Ávila" }, query: "d'avila", found: true },
+  { entry: { name: "O'Brien-Smith" }, query: "obrien-smith", found: true },
+  { entry: { name: "Ana" }, query: "a-n", found: false },
+  { entry: { name: "Bob", notes: ["gate code"] }, query: "gatecode", found: false },
+  { entry: { name: "ג׳וֹרְג׳ בן־דוד" }, query: "ג'ורג' בן-דוד", found: true },
+  { entry: { name: "علی\u200cرضا موسى" }, query: "عليرضا موسی", found: true },
+  { entry: { name: "ﾄﾞﾗえもん" }, query: "どらエモン", found: true },
+  { entry: { name: "ジョン・スミス" }, query: "じょんすみす", found: true },
+  { entry: { name: "たなか" }, query: "た.か", found: false },
+  { entry: { name: "김미주" }, query: "김민", found: false },
+  { entry: { name: "Bob", code: "305" }, query: "30", found: false },
+  { entry: { name: "Bob", code: "305", notes: ["gate 4821"] }, query: "bob 305 4821", found: true },
+  { entry: { name: "Bob", notes: ["floor 3, door 12"] }, query: "12 3", found: true },
+  { entry: { name: "Bob", phone: "+44 20 7946 0958" }, query: "+33 20 7946", found: false },
+  { entry: { name: "Bob", phone: "+44 20 7946 0958" }, query: "09460", found: false },
+  { entry: { name: "Bob", phone: "+44 20 7946 0958" }, query: "ana 020 7946", found: false },
+  { entry: { name: "Bob", phone: "+1 202 555 0143" }, query: "0202", found: false },
+  { entry: { name: "Bob", phone: "+44 (020) 7946 0958" }, query: "+44 20 7946", found: true },
+  { entry: { name: "Bob", phone: "0044 20 7946 0958" }, query: "020 7946", found: true },
+  { entry: { name: "Bob", phone: "011 440 5550" }, query: "+27 11 440", found: true },
+  { entry: { name: "Bob", phone: "800-555-0143" }, query: "1-800", found: true },
 ];
 
 test.each([...cases, ...MORE])("$query in $entry.name: $found", ({ entry, query, found }) => {
-  expect(namesFound(createSearch(directoryOf([entry])), query)).toEqual(found ? [entry.name] : []);
+  expect(searchIn(directoryOf([entry]))(query)).toEqual(found ? [entry.name] : []);
 });
 
-test("a longer query can find more", () => {
-  const search = createSearch(directoryOf([{ name: "Bob", phone: "202 555" }]));
-  expect(["(", "(2"].map((query) => namesFound(search, query))).toEqual([[], ["Bob"]]);
+test.each([
+  ["곽일권", "ㄱ 고 과 곽 곽ㅇ 곽이 곽일 곽읽 곽일구 곽일궈 곽일권"],
+  ["최희수", "ㅊ 초 최 쵷 최흐 최희 최흿 최희수"],
+])("%s stays found at every key", (name, shown) => {
+  const search = searchIn(directoryOf([{ name }, { name: "민서" }]));
+  for (const query of shown.split(" ")) expect(search(query), query).toEqual([name]);
+});
+
+test.each([
+  ["national", "international"],
+  ["international", "national"],
+])("every region's examples, stored in %s form, are found in %s form", (stored, typed) => {
+  const people = EXAMPLES.map((example) => ({ name: example[typed], phone: example[stored] }));
+  const search = searchIn(directoryOf(people));
+  expect(people.filter(({ name }) => !search(name).includes(name))).toEqual([]);
+});
+
+test("a longer query can find more, and the results stay in list order", () => {
+  const search = searchIn(
+    directoryOf([
+      { code: "1", name: "Abroad", phone: "+44 20 7946 1958" },
+      { code: "020", name: "Code", phone: "555" },
+      { code: "100", name: "Plain", phone: "10201" },
+    ]),
+  );
+  expect(["(", "(10", "020"].map(search)).toEqual([[], ["Plain"], ["Abroad", "Code", "Plain"]]);
 });
 
 test("a note is found once added, and no longer once deleted", () => {
@@ -43,27 +92,56 @@ test("a note is found once added, and no longer once deleted", () => {
   let directory = directoryOf([{ name: "Ana" }]);
   const found = [{}, { putNotes: [note] }, { deleteNotes: [note] }].map((change) => {
     directory = applyChange(directory, change);
-    return namesFound(createSearch(directory), "blue");
+    return searchIn(directory)("blue");
   });
   expect(found).toEqual([[], ["Ana"], []]);
 });
 
+test("a long list answers before it is all read, and is not read again after a change", () => {
+  const people = Array.from({ length: 300 }, (_, at) => ({
+    notes: [`${"ворота ".repeat(280)}${at % 3 === 0 ? "синий" : ""}`],
+  }));
+  const directory = directoryOf(people);
+  const search = createSearch(directory);
+  const terms = parseQuery("СИНИЙ");
+  const early = search.find(terms);
+  while (search.prepareMore());
+  const whole = search.find(terms);
+  expect(whole).toEqual({
+    places: Array.from({ length: 100 }, (_, at) => at * 3),
+    isComplete: true,
+  });
+  expect(early.places.length).toBeGreaterThan(0);
+  expect(early).toEqual({ places: whole.places.slice(0, early.places.length), isComplete: false });
+
+  const changed = applyChange(directory, { putNotes: [noteOn(entryWith("1"), "new")] });
+  expect(createSearch(changed).find(terms)).toEqual(whole);
+});
+
+/** The rules for numbers that have no other form, written plainly. */
 function referenceSearch(people, query) {
-  function has({ name, phone, company, notes }, word) {
-    const isNumber = /^[\d+()./-]+$/.test(word) && /\d/.test(word);
-    const inPhone = isNumber && phone.replace(/\D/g, "").includes(word.replace(/\D/g, ""));
-    return inPhone || [name, phone, company, ...notes].some((field) => fold(field).includes(word));
+  const groups = [[]];
+  for (const word of fold(query).split(" ").filter(Boolean)) {
+    if (/^[\d().-]+$/.test(word)) groups.at(-1).push(word);
+    else groups.push([word], []);
   }
-  const words = fold(query).split(" ").filter(Boolean);
+  function has({ name, phone, company, notes }, code, words) {
+    const names = ["", "-", " ", "- "].map((gone) => name.replace(RegExp(`[${gone}]`, "g"), ""));
+    const fields = [...names, company, ...notes].map(fold);
+    const digits = /[a-z]/.test(words.join("")) ? "" : words.join("").replace(/\D/g, "");
+    if (digits === "") fields.push(phone);
+    else if (phone.replace(/\D/g, "").includes(digits)) return true;
+    return words.every((word) => word === code || fields.some((field) => field.includes(word)));
+  }
   return people
-    .filter((person) => words.every((word) => has(person, word)))
+    .filter((person, at) => groups.every((words) => has(person, String(at + 1), words)))
     .map(({ name }) => name);
 }
 
 test("narrowing equals a fresh scan through typing, deleting and editing in the middle", () => {
-  const letter = fc.constantFrom(..."aÁsß12(-. ");
+  const letter = fc.constantFrom(..."aÁsß29(-. ");
   const text = fc.string({ unit: letter, maxLength: 8 });
-  const phone = fc.string({ unit: fc.constantFrom(..."12(- "), minLength: 3 });
+  const phone = fc.string({ unit: fc.constantFrom(..."29(- "), minLength: 3 });
   const person = fc.record({
     name: text,
     phone,
@@ -80,12 +158,12 @@ test("narrowing equals a fresh scan through typing, deleting and editing in the 
       fc.array(person, { minLength: 8, maxLength: 20 }),
       fc.array(edit, { maxLength: 40, size: "max" }),
       (people, edits) => {
-        const search = createSearch(directoryOf(people));
+        const search = searchIn(directoryOf(people));
         let query = "";
         for (const { fromEnd, cut, put } of edits) {
           const caret = Math.max(0, query.length - fromEnd);
           query = query.slice(0, Math.max(0, caret - cut)) + put + query.slice(caret);
-          expect(namesFound(search, query)).toEqual(referenceSearch(people, query));
+          expect(search(query)).toEqual(referenceSearch(people, query));
         }
       },
     ),

@@ -1,63 +1,88 @@
-import { inListOrder } from "@/model/code-index";
+import { findByCode, inListOrder } from "@/model/code-index";
 import type { Note, SpeedDial } from "@/model/records";
 import { notesOf, type Directory } from "@/store/directory";
-import { fold } from "./fold";
-import { implies, type Word } from "./query";
+import { hasBesidePhone, keepHaving, textOf, type Places } from "./entry-text";
+import { otherFormIn } from "./number-forms";
+import { findOtherForms, indexPhones, type PhoneIndex } from "./phone-index";
+import type { NumberTerm, Term } from "./query";
+import { createSieve } from "./sieve";
 
-export interface Searchable {
-  entry: SpeedDial;
-  notes: readonly Note[];
-  /** Every searched field and the phone's digits, folded, a line each. */
-  text: string;
+interface Found {
+  places: Places;
+  /** False while there are entries that the search has not read. They come after these. */
+  isComplete: boolean;
 }
 
-export type Search = (words: Word[]) => readonly Searchable[];
-
-interface Step {
-  words: Word[];
-  hits: readonly Searchable[];
+export interface Search {
+  /** Does one short piece of work: it reads entries, or once they are read, a first letter. */
+  prepareMore: () => "read" | "letter" | null;
+  find: (terms: Term[]) => Found;
 }
+
+// A piece folds about this many characters, which leaves a slow phone time for touches between two.
+const PIECE = 100_000;
 
 // Records never change, so a save folds one entry again and not the list.
-const prepared = new WeakMap<SpeedDial, Searchable>();
+const folded = new WeakMap<SpeedDial, { notes: readonly Note[]; text: string }>();
 
-function prepare(entry: SpeedDial, notes: readonly Note[]): Searchable {
-  const known = prepared.get(entry);
-  if (known?.notes === notes) return known;
-  let text = `${entry.name}\n${entry.phoneDigits}\n${entry.phone}\n${entry.jobTitle ?? ""}\n${entry.company ?? ""}`;
-  for (const note of notes) text += `\n${note.text}`;
-  const searchable = { entry, notes, text: fold(text) };
-  prepared.set(entry, searchable);
-  return searchable;
-}
+/** Costs nothing to create: it reads the list a piece at a time. */
+export function createSearch(directory: Pick<Directory, "index" | "notes">): Search {
+  const entries = inListOrder(directory.index);
+  const sieve = createSieve();
+  const { texts } = sieve;
+  let phones: PhoneIndex | undefined;
 
-function keepHaving(hits: readonly Searchable[], { text, digits }: Word): readonly Searchable[] {
-  if (digits === null || digits === text) return hits.filter((hit) => hit.text.includes(text));
-  return hits.filter((hit) => hit.entry.phoneDigits.includes(digits) || hit.text.includes(text));
-}
+  function readPiece(): void {
+    const piece: string[] = [];
+    let room = PIECE;
+    for (const entry of entries.slice(texts.length)) {
+      const notes = notesOf(directory, entry.id);
+      const known = folded.get(entry);
+      const text = known?.notes === notes ? known.text : textOf(entry, notes);
+      piece.push(text);
+      if (known?.notes === notes) continue;
+      folded.set(entry, { notes, text });
+      room -= text.length;
+      if (room <= 0) break;
+    }
+    sieve.add(piece);
+  }
 
-function covers(words: Word[], other: Word): boolean {
-  return words.some((word) => implies(word, other));
-}
+  function prepareMore(): ReturnType<Search["prepareMore"]> {
+    if (texts.length === entries.length) return sieve.prepareLetter() ? "letter" : null;
+    readPiece();
+    return "read";
+  }
 
-/**
- * Finds the entries that have every word, in list order. It remembers the queries that led to the
- * last one, so a new letter looks only at the previous hits and a backspace at none.
- */
-export function createSearch(directory: Directory): Search {
-  const everything: Step = {
-    words: [],
-    hits: inListOrder(directory.index).map((entry) => prepare(entry, notesOf(directory, entry.id))),
-  };
-  let trail: Step[] = [];
+  function hasAsTyped(place: number, term: Term): boolean {
+    return keepHaving(texts, [place], term).length > 0;
+  }
 
-  return function search(words) {
-    trail = trail.filter((step) => step.words.every((earlier) => covers(words, earlier)));
-    const from = trail[trail.length - 1] ?? everything;
-    const untested = words.filter((word) => !covers(from.words, word));
-    if (untested.length === 0) return from.hits;
-    const hits = untested.reduce(keepHaving, from.hits);
-    trail.push({ words, hits });
-    return hits;
-  };
+  function hasOtherwise(place: number, term: Term): boolean {
+    const entry = entries[place];
+    if (!entry || term.kind === "word") return false;
+    const besideCode = term.words.filter((word) => word !== entry.code);
+    return otherFormIn(entry, term) !== null || hasBesidePhone(texts[place] ?? "", besideCode);
+  }
+
+  /** Codes and other forms. A longer number can find more of these, so they are never narrowed. */
+  function reachedBy(term: NumberTerm): number[] {
+    phones ??= indexPhones(entries);
+    const holders = term.words.flatMap((word) => findByCode(directory.index, word) ?? []);
+    return findOtherForms(phones, term).concat(holders.map((entry) => entries.indexOf(entry)));
+  }
+
+  function find(terms: Term[]): Found {
+    if (texts.length === 0) readPiece();
+    const hits = sieve.having(terms);
+    const reached = terms.flatMap((term) => (term.kind === "number" ? reachedBy(term) : []));
+    const more = [...new Set(reached)].filter((place) => {
+      const missing = terms.filter((term) => !hasAsTyped(place, term));
+      return missing.length > 0 && missing.every((term) => hasOtherwise(place, term));
+    });
+    const places = more.length === 0 ? hits : hits.concat(more).sort((a, b) => a - b);
+    return { places, isComplete: texts.length === entries.length };
+  }
+
+  return { prepareMore, find };
 }

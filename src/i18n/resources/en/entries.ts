@@ -26,6 +26,7 @@ export const entries = {
     search: "Search",
     searchLabel: "Search by name, number, job title, company or notes",
     clearSearch: "Clear search",
+    searching: "Searching…",
     noMatch: "No match for '{{query}}'",
   },
   edit: {
@@ -33,6 +34,9 @@ export const entries = {
     title: "Edit entry",
     optional: "Optional",
     noNumber: "This contact has no phone number. Type one below.",
+    tooLong: "This number looks too long. Check it before you save.",
+    tooShort: "This number looks too short. Check it before you save.",
+    keepExtension: "Keep {{extension}} as a note",
     extensionHint: "The rest of this number, {{extension}}, will be saved as a note.",
     extensionNote: "Extension: {{extension}}",
     discardTitle: "Discard changes?",

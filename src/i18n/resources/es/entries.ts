@@ -29,6 +29,7 @@ export const entries: Translated<typeof english> = {
     search: "Buscar",
     searchLabel: "Buscar por nombre, número, cargo, empresa o notas",
     clearSearch: "Borrar búsqueda",
+    searching: "Buscando…",
     noMatch: "Sin resultados para «{{query}}»",
   },
   edit: {
@@ -36,6 +37,9 @@ export const entries: Translated<typeof english> = {
     title: "Editar entrada",
     optional: "Opcional",
     noNumber: "Este contacto no tiene teléfono. Escribe uno abajo.",
+    tooLong: "Este número parece demasiado largo. Revísalo antes de guardar.",
+    tooShort: "Este número parece demasiado corto. Revísalo antes de guardar.",
+    keepExtension: "Guardar {{extension}} como nota",
     extensionHint: "El resto de este número, {{extension}}, se guardará como nota.",
     extensionNote: "Extensión: {{extension}}",
     discardTitle: "¿Descartar los cambios?",

@@ -29,6 +29,7 @@ export const entries: Translated<typeof english> = {
     search: "Rechercher",
     searchLabel: "Rechercher par nom, numéro, fonction, entreprise ou notes",
     clearSearch: "Effacer la recherche",
+    searching: "Recherche…",
     noMatch: "Aucun résultat pour « {{query}} »",
   },
   edit: {
@@ -36,6 +37,9 @@ export const entries: Translated<typeof english> = {
     title: "Modifier la fiche",
     optional: "Facultatif",
     noNumber: "Ce contact n’a pas de numéro. Saisissez-en un ci-dessous.",
+    tooLong: "Ce numéro semble trop long. Vérifiez-le avant d’enregistrer.",
+    tooShort: "Ce numéro semble trop court. Vérifiez-le avant d’enregistrer.",
+    keepExtension: "Garder {{extension}} dans une note",
     extensionHint: "La suite de ce numéro, {{extension}}, sera enregistrée dans une note.",
     extensionNote: "Poste : {{extension}}",
     discardTitle: "Abandonner les modifications ?",

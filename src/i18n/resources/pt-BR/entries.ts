@@ -29,6 +29,7 @@ export const entries: Translated<typeof english> = {
     search: "Buscar",
     searchLabel: "Buscar por nome, número, cargo, empresa ou notas",
     clearSearch: "Limpar busca",
+    searching: "Buscando…",
     noMatch: "Nenhum resultado para “{{query}}”",
   },
   edit: {
@@ -36,6 +37,9 @@ export const entries: Translated<typeof english> = {
     title: "Editar registro",
     optional: "Opcional",
     noNumber: "Este contato não tem telefone. Digite um abaixo.",
+    tooLong: "Este número parece longo demais. Confira antes de salvar.",
+    tooShort: "Este número parece curto demais. Confira antes de salvar.",
+    keepExtension: "Guardar {{extension}} como nota",
     extensionHint: "O resto deste número, {{extension}}, será salvo como nota.",
     extensionNote: "Ramal: {{extension}}",
     discardTitle: "Descartar as alterações?",
