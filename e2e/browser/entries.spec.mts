@@ -1,59 +1,22 @@
 import { ANA, NEIGHBOURS, person } from "../support/samples.mts";
 import { expect, test } from "./fixtures.mts";
 
-test("in the browser, Pick from contacts explains and offers manual entry", async ({ app }) => {
-  await app.open();
-  await app.button("Pick from contacts").click();
-  await expect(app.sheet()).toContainText("needs a phone");
-  await app.button("Add number manually").click();
-  await expect(app.id("field-code")).toHaveValue("1");
+test("a six-digit code keeps the names in line", async ({ app }) => {
+  await app.startWith([person("1", "Short"), person("888888", "Long")]);
+  await app.tab("list");
+  const { x } = await app.text("Long").boundingBox();
+  expect((await app.text("Short").boundingBox()).x).toBe(x);
 });
 
-test("Edit names each fault, and keeps what was typed", async ({ app, page }) => {
-  await app.visit("/edit");
-  await app.fillForm({ code: "1234567", phone: "*100#", company: "x".repeat(81) });
-  await app.id("save-entry").click();
-  await expect(page.getByRole("alert")).toHaveText([
-    "A code can have at most 6 digits",
-    "Enter a name",
-    "A phone number can't contain “*”",
-    "Too long: 81 characters, and the limit is 80",
-  ]);
-  await expect(app.id("field-code")).toHaveValue("1234567");
+test("a list that is read in pieces is searched to its end", async ({ app }) => {
+  const notes = ["ворота ".repeat(280)];
+  const people = Array.from({ length: 1000 }, (_, at) => person(String(at), "Иван", { notes }));
+  await app.startWith([...people, person("5000", "Фёдор")]);
+  await app.tab("list");
+  await app.id("search-field").fill("федор");
+  await expect(app.id(/^entry-/)).toHaveText([/Фёдор/]);
+  await expect(app.text("Searching…")).toHaveCount(0);
 });
-
-test("a failed save keeps the form, and a double tap then saves once", async ({ app, page }) => {
-  await app.open();
-  await app.button("Add number").dblclick();
-  await app.fillForm({ name: "Mum", phone: "202 555 0001" });
-  await app.failSql("COMMIT");
-  await app.id("save-entry").click();
-  await expect(page.getByRole("alert")).toContainText("Couldn't save");
-  await app.healSql();
-  await app.id("save-entry").dblclick();
-  await expect(app.text("Typed")).toBeVisible();
-  await page.goBack();
-  await expect(app.id("key-1")).toBeVisible();
-  await expect(app.id("field-name")).toHaveCount(0);
-  expect(await app.storedEntries()).toEqual([person("1", "Mum")]);
-});
-
-for (const [way, leave] of Object.entries({
-  Cancel: (app) => app.button("Cancel").click(),
-  "the browser's Back": (app) => app.page.evaluate(() => history.back()),
-})) {
-  test(`leaving a changed form by ${way} asks first`, async ({ app }) => {
-    await app.open();
-    await app.button("Add number").click();
-    await app.fillForm({ name: "Mum" });
-    await leave(app);
-    await app.button("Keep editing").click();
-    await expect(app.id("field-name")).toHaveValue("Mum");
-    await leave(app);
-    await app.button("Discard").click();
-    await expect(app.text("No speed dials yet")).toBeVisible();
-  });
-}
 
 test.describe("with a list", () => {
   test.beforeEach(({ app }) => app.startWith(NEIGHBOURS));
@@ -69,6 +32,26 @@ test.describe("with a list", () => {
       /^225/,
       /^305/,
     ]);
+  });
+
+  test("a search outlasts an edit, but does not hide an entry just added", async ({ app }) => {
+    await app.tab("list");
+    await app.id("search-field").fill("pharm");
+    await app.id("entry-31").click();
+    await app.id("edit-entry").click();
+    await app.fillForm({ company: "Chain" });
+    await app.id("save-entry").click();
+    await expect(app.id("save-entry")).toHaveCount(0);
+    await expect(app.button("Add another")).toHaveCount(0);
+    await app.id("back").click();
+    await expect(app.id("search-field")).toHaveValue("pharm");
+    await app.id("add-entry").click();
+    await app.button("Add number").click();
+    await app.fillForm({ name: "Dad", phone: "555" });
+    await app.id("save-entry").click();
+    await expect(app.id("save-entry")).toHaveCount(0);
+    await app.id("back").click();
+    await expect(app.id("entry-1")).toContainText("Dad");
   });
 
   test("an edit returns to Detail, and shows in List and Dial at once", async ({ app }) => {

@@ -1,19 +1,28 @@
-import { useRef } from "react";
+import { useRef, useState, type ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type TextInput, type TextInputProps } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AddEntrySheets } from "@/contacts/add-entry-sheets";
+import { useAddEntry } from "@/contacts/use-add-entry";
 import { describeFault } from "@/i18n/describe-fault";
 import { FIELD_NAMES, type FieldName } from "@/model/entry";
 import { CapTextScale, themedStyles } from "@/ui/appearance";
 import { Button, ButtonRow, shareRow } from "@/ui/button";
 import { ConfirmSheet } from "@/ui/confirm-sheet";
+import { FailureMessage } from "@/ui/failure-message";
 import { Field } from "@/ui/field";
 import { Message } from "@/ui/message";
 import { Header, Page, pageContent } from "@/ui/page";
 import { PINNED_SCALE, space } from "@/ui/theme";
-import { useGoBack } from "@/ui/use-go-back";
-import type { FormSource } from "./form";
+import {
+  firstEmptyField,
+  withContact,
+  withExtensionAsNote,
+  withValue,
+  type FormSource,
+} from "./form";
+import { PhoneField } from "./phone-field";
 import { useEntryForm } from "./use-entry-form";
 
 const INPUTS: Record<FieldName, TextInputProps> = {
@@ -31,62 +40,74 @@ export function EntryForm(source: FormSource) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const goBack = useGoBack();
   const inputs = useRef(new Map<FieldName, TextInput | null>());
 
   function focusField(field: FieldName): void {
     inputs.current.get(field)?.focus();
   }
 
-  const { form, faults, save, setValue, exit } = useEntryForm(source, focusField);
-  const extension = form.prefill?.number?.extension;
+  const { form, setForm, faults, save, cancel, exit } = useEntryForm(source, focusField);
+  const [firstField] = useState(() => firstEmptyField(form));
+  const picking = useAddEntry((prefill) => setForm((current) => withContact(current, prefill)));
 
   function renderField(field: FieldName, position: number) {
     const fault = faults[field];
     const next = FIELD_NAMES[position + 1];
+    const props: ComponentProps<typeof Field> = {
+      ref: (input) => void inputs.current.set(field, input),
+      label: t(`fields.${field}`),
+      placeholder: field === "jobTitle" || field === "company" ? t("edit.optional") : undefined,
+      digits: field === "code" || field === "phone",
+      value: form.values[field],
+      error: fault && describeFault(t, fault),
+      onChangeText: (value) => setForm((current) => withValue(current, field, value)),
+      autoFocus: field === firstField,
+      autoComplete: "off",
+      autoCorrect: false,
+      enterKeyHint: next ? "next" : "done",
+      submitBehavior: "submit",
+      blurOnSubmit: false,
+      onSubmitEditing: () => (next ? focusField(next) : save.run()),
+      ...INPUTS[field],
+    };
+    if (field !== "phone") return <Field key={field} {...props} />;
     return (
-      <Field
+      <PhoneField
         key={field}
-        ref={(input) => void inputs.current.set(field, input)}
-        label={t(`fields.${field}`)}
-        placeholder={field === "jobTitle" || field === "company" ? t("edit.optional") : undefined}
-        digits={field === "code" || field === "phone"}
-        value={form.values[field]}
-        error={fault && describeFault(t, fault)}
-        onChangeText={(value) => setValue(field, value)}
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint={next ? "next" : "done"}
-        submitBehavior="submit"
-        blurOnSubmit={false}
-        onSubmitEditing={() => (next ? focusField(next) : save.run())}
-        {...INPUTS[field]}
+        {...props}
+        form={form}
+        onKeepExtension={() => setForm(withExtensionAsNote)}
       />
     );
   }
 
   return (
     <Page>
-      <Header title={t(form.entryId ? "edit.title" : "edit.newTitle")} onBack={goBack} />
+      <Header title={t(form.entryId ? "edit.title" : "edit.newTitle")} onBack={cancel} />
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={pageContent}
       >
+        {form.entryId === null && (
+          <Button
+            testID="pick-contact"
+            label={t("add.pick")}
+            pending={picking.pick.isPending}
+            onPress={picking.pick.run}
+          />
+        )}
         {form.prefill && !form.prefill.number && (
           <Message tone="warning">{t("edit.noNumber")}</Message>
         )}
-        {extension ? (
-          <Message tone="warning">{t("edit.extensionHint", { extension })}</Message>
-        ) : null}
         {FIELD_NAMES.map(renderField)}
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: bottom }}>
         <View style={[styles.footer, { paddingBottom: bottom + space.sm }]}>
           <CapTextScale at={PINNED_SCALE}>
-            {save.hasFailed && <Message>{t("common.saveFailed")}</Message>}
+            <FailureMessage error={save.error}>{t("common.saveFailed")}</FailureMessage>
             <ButtonRow>
-              <Button label={t("common.cancel")} onPress={goBack} style={shareRow} />
+              <Button label={t("common.cancel")} onPress={cancel} style={shareRow} />
               <Button
                 testID="save-entry"
                 variant="filled"
@@ -99,6 +120,7 @@ export function EntryForm(source: FormSource) {
           </CapTextScale>
         </View>
       </KeyboardStickyView>
+      <AddEntrySheets flow={picking} />
       {exit && (
         <ConfirmSheet
           title={t("edit.discardTitle")}

@@ -9,11 +9,15 @@ import {
   type FieldName,
 } from "@/model/entry";
 import { refuse, type Checked, type Fault } from "@/model/fault";
+import { doubtLength, isSameNumber, type LengthDoubt } from "@/model/numbering";
+import { checkPhone, splitExtension, type SplitNumber } from "@/model/phone";
 import type { EntryFields, SpeedDial } from "@/model/records";
 
 export interface Form {
   entryId: string | null;
   prefill: Prefill | null;
+  /** The last number that was parted from an extension. */
+  split: SplitNumber | null;
   initial: EntryInput;
   values: EntryInput;
   wasSubmitted: boolean;
@@ -33,24 +37,72 @@ const UNFINISHED: Fault["kind"][] = [
   "phoneTooShort",
 ];
 
-export function openForm({ entry, prefill, code }: FormSource, index: CodeIndex): Form {
-  const known = entry ?? prefill?.contact;
+export function openForm(
+  { entry, prefill, code }: FormSource,
+  index: CodeIndex,
+  isEmergencyCode: (code: string) => boolean,
+): Form {
   const initial = {
-    code: entry?.code ?? code ?? lowestFreeCode(index),
-    name: known?.name ?? "",
-    phone: entry?.phone ?? prefill?.number?.phone ?? "",
-    jobTitle: known?.jobTitle ?? "",
-    company: known?.company ?? "",
+    code: entry?.code ?? code ?? lowestFreeCode(index, isEmergencyCode),
+    name: entry?.name ?? "",
+    phone: entry?.phone ?? "",
+    jobTitle: entry?.jobTitle ?? "",
+    company: entry?.company ?? "",
   };
-  return { entryId: entry?.id ?? null, prefill, initial, values: initial, wasSubmitted: false };
+  const entryId = entry?.id ?? null;
+  const form = { entryId, prefill, split: null, initial, values: initial, wasSubmitted: false };
+  return prefill ? withContact(form, prefill) : form;
+}
+
+function fieldsOf(prefill: Prefill | null): EntryInput {
+  const { name = "", jobTitle = "", company = "" } = prefill?.contact ?? {};
+  return { code: "", name, phone: prefill?.number?.phone ?? "", jobTitle, company };
+}
+
+/** Where the contact has nothing, what was typed stays, and what an earlier contact put goes. */
+export function withContact(form: Form, prefill: Prefill): Form {
+  const earlier = fieldsOf(form.prefill);
+  const values = fieldsOf(prefill);
+  for (const field of FIELD_NAMES) {
+    if (form.values[field] !== earlier[field]) values[field] ||= form.values[field];
+  }
+  return { ...form, prefill, values, split: prefill.number ?? form.split };
 }
 
 export function withValue(form: Form, field: FieldName, value: string): Form {
   return { ...form, values: { ...form.values, [field]: value } };
 }
 
-export function hasChanges({ initial, values }: Form): boolean {
-  return FIELD_NAMES.some((field) => values[field] !== initial[field]);
+export function firstEmptyField({ values }: Form): FieldName | undefined {
+  return FIELD_NAMES.find((field) => values[field] === "");
+}
+
+/** An extension that stands in the phone's field, and so keeps the number from being saved. */
+export function typedExtension({ values }: Form): string | null {
+  return splitExtension(values.phone).extension;
+}
+
+export function withExtensionAsNote(form: Form): Form {
+  const split = splitExtension(form.values.phone);
+  return split.extension === null ? form : { ...withValue(form, "phone", split.phone), split };
+}
+
+/** An extension belongs to its number, and is not saved with another. */
+export function extensionToSave({ split, values }: Form): string | null {
+  if (!split?.extension) return null;
+  const phone = checkPhone(values.phone);
+  return phone.ok && isSameNumber(phone.value, split.phone, null) ? split.extension : null;
+}
+
+export function lengthDoubt({ values }: Form, region: string | null): LengthDoubt | null {
+  const phone = checkPhone(values.phone);
+  return phone.ok ? doubtLength(phone.value, region) : null;
+}
+
+/** A picked contact counts, since leaving would lose the pick. */
+export function hasChanges(form: Form): boolean {
+  const isEdited = FIELD_NAMES.some((field) => form.values[field] !== form.initial[field]);
+  return isEdited || extensionToSave(form) !== null;
 }
 
 export function checkForm(

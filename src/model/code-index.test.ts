@@ -8,8 +8,8 @@ test("the list goes by value, then by length", () => {
 });
 
 test("the lowest free code fills the first gap, and 03 does not take 3", () => {
-  expect(lowestFreeCode(indexOfCodes([]))).toBe("1");
-  expect(lowestFreeCode(indexOfCodes(["1", "2", "03", "4"]))).toBe("3");
+  expect(lowestFreeCode(indexOfCodes([]), () => false)).toBe("1");
+  expect(lowestFreeCode(indexOfCodes(["1", "2", "03", "4"]), () => false)).toBe("3");
 });
 
 test("a code conflicts with another entry, never with its own", () => {

@@ -63,10 +63,11 @@ export function codeConflict(index: CodeIndex, code: string, ownId: string | nul
   return holder && holder.id !== ownId ? { kind: "codeTaken", code, name: holder.name } : null;
 }
 
-/** Counts from 1; empty when all 999,999 are taken. */
-export function lowestFreeCode(index: CodeIndex): string {
+/** Counts from 1, past any code that is reserved; empty when none is left. */
+export function lowestFreeCode(index: CodeIndex, isReserved: (code: string) => boolean): string {
   for (let value = 1; value < 10 ** CODE_LIMIT; value++) {
-    if (!findByCode(index, String(value))) return String(value);
+    const code = String(value);
+    if (!findByCode(index, code) && !isReserved(code)) return code;
   }
   return "";
 }

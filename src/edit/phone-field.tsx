@@ -1,0 +1,68 @@
+import { useLocales } from "expo-localization";
+import { useState, type ComponentProps } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/ui/button";
+import { Field } from "@/ui/field";
+import { wrapText } from "@/ui/fit";
+import { Message } from "@/ui/message";
+import { useTypography } from "@/ui/text";
+import { space } from "@/ui/theme";
+import { extensionToSave, lengthDoubt, typedExtension, type Form } from "./form";
+
+interface PhoneFieldProps extends ComponentProps<typeof Field> {
+  form: Form;
+  onKeepExtension: () => void;
+}
+
+const MOST_LINES = 4;
+const MOST_MEASURED = 200;
+// The box's padding and border, on both sides.
+const FRAME = 2 * (space.md + 1);
+
+/** The phone's field, with what Edit has to say about the number. */
+export function PhoneField({ form, onKeepExtension, ...field }: PhoneFieldProps) {
+  const { t } = useTranslation();
+  const [{ regionCode }] = useLocales();
+  const { fontSize, lineHeight } = useTypography({});
+  const [width, setWidth] = useState(Infinity);
+  const lines = form.values.phone
+    .slice(0, MOST_MEASURED)
+    .split("\n")
+    .reduce((count, line) => count + wrapText(line, (width - FRAME) / fontSize).lines, 0);
+  const height = Math.min(lines, MOST_LINES) * lineHeight + FRAME;
+
+  const offered = typedExtension(form);
+  const extension = extensionToSave(form);
+  const doubt = lengthDoubt(form, regionCode);
+  return (
+    <View
+      style={styles.field}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || Infinity)}
+    >
+      {/* A one-line box would join two pasted numbers into one that dials neither. */}
+      <Field
+        {...field}
+        multiline
+        blurOnSubmit
+        style={[styles.input, { height, minHeight: height }]}
+      />
+      {offered !== null && (
+        <Button
+          testID="keep-extension"
+          label={t("edit.keepExtension", { extension: offered })}
+          onPress={onKeepExtension}
+        />
+      )}
+      {doubt !== null && <Message tone="warning">{t(`edit.${doubt}`)}</Message>}
+      {extension !== null && (
+        <Message tone="warning">{t("edit.extensionHint", { extension })}</Message>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  input: { paddingVertical: space.md },
+});
