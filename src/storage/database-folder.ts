@@ -5,8 +5,11 @@ export interface DatabaseFolder {
   isSetAside(name: string): boolean;
   /** Marks a database as damaged, in one step, and leaves its files as they are. */
   setAside(name: string): void;
-  /** Tries a write, since the free space that systems report includes some that apps cannot use. */
-  hasRoom(): Promise<boolean>;
+  /**
+   * Whether a lack of room explains this failure. It tries a write, since the free space that
+   * systems report includes some that apps cannot use.
+   */
+  lacksRoom(failure: unknown): Promise<boolean>;
   /** False when opening a database now would do lasting harm for lack of room. */
   isSafeToOpen(): Promise<boolean>;
 }

@@ -14,14 +14,14 @@ export const deviceFolder: DatabaseFolder = {
   setAside: (name) => markerOf(name).create(),
   isSafeToOpen: async () => true,
 
-  async hasRoom() {
+  async lacksRoom() {
     const trial = new File(Paths.cache, "room-trial");
     try {
       trial.create({ overwrite: true });
       trial.write(new Uint8Array(TRIAL_BYTES));
-      return true;
-    } catch {
       return false;
+    } catch {
+      return true;
     } finally {
       if (trial.exists) trial.delete();
     }

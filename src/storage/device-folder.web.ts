@@ -12,7 +12,6 @@ async function writeTrialFile(): Promise<void> {
   try {
     const stream = await file.createWritable();
     await stream.truncate(TRIAL_BYTES);
-    await stream.truncate(0);
     await stream.abort();
   } finally {
     await folder.removeEntry(TRIAL_FILE);
@@ -31,7 +30,8 @@ export const deviceFolder: DatabaseFolder = {
   mostSetAside: 3,
   isSetAside: (name) => localStorage.getItem(name) === "damaged",
   setAside: (name) => localStorage.setItem(name, "damaged"),
-  hasRoom,
+  // A private window takes part of a write that does not fit, which SQLite calls an I/O error.
+  lacksRoom: async (failure) => String(failure).includes("disk I/O error") || !(await hasRoom()),
 
   async isSafeToOpen() {
     if (localStorage.getItem(HAD_ROOM)) return true;

@@ -1,6 +1,7 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
+import type { Connection } from "./connection";
 import { deviceFolder } from "./device-folder";
-import { fullStorageError } from "./full-storage";
+import { blameFullStorage, fullStorageError } from "./full-storage";
 import { openSqliteStorage } from "./sqlite-storage";
 import type { Change, Storage } from "./storage";
 
@@ -16,14 +17,31 @@ function generationInUse(): number {
   return generation;
 }
 
-let connection: SQLiteDatabase | undefined;
+function connectionTo(database: SQLiteDatabase): Connection {
+  return {
+    execAsync: (sql) => database.execAsync(sql),
+    runAsync: (sql, parameter) => database.runAsync(sql, parameter),
+    async getFirstAsync<Row>(sql: string) {
+      try {
+        return await database.getFirstAsync<Row>(sql);
+      } catch (error) {
+        // In a browser a failed query says only "Error finalizing statement". This way names the cause.
+        await database.execAsync(sql);
+        throw error;
+      }
+    },
+  };
+}
+
+let opened: SQLiteDatabase | undefined;
 
 async function openGeneration(generation: number): Promise<Storage> {
   // A connection that has failed may fail to close too.
-  await Promise.allSettled([connection?.closeAsync()]);
+  await Promise.allSettled([opened?.closeAsync()]);
   // Android would share an earlier try's connection, and close it when that handle is collected.
-  connection = await openDatabaseAsync(nameOf(generation), { useNewConnection: true });
-  return openSqliteStorage(connection);
+  opened = await openDatabaseAsync(nameOf(generation), { useNewConnection: true });
+  const storage = await openSqliteStorage(connectionTo(opened));
+  return { ...storage, commit: (...args) => storage.commit(...args).catch(blameFullStorage) };
 }
 
 export async function openDeviceStorage(): Promise<Storage> {

@@ -7,5 +7,5 @@ export function fullStorageError(cause?: unknown): Error {
 
 /** A full disk also fails as a file that will not open and, on iOS, in the user's language. */
 export async function blameFullStorage(error: unknown): Promise<never> {
-  throw (await deviceFolder.hasRoom()) ? error : fullStorageError(error);
+  throw (await deviceFolder.lacksRoom(error)) ? fullStorageError(error) : error;
 }
