@@ -16,7 +16,7 @@ test.describe("importing into a list", () => {
     await expect(app.text("2 entries, 1 code conflict")).toBeVisible();
     await expect(app.sheet()).toContainText(/Code x, Cy.*A code can have digits only/);
     await expect(page.getByRole("radio", { name: "Keep existing" })).toBeChecked();
-    await expect(app.sheet()).toContainText(/deletes nothing.*deletes 2 entries and 2 notes/s);
+    await expect(app.sheet()).toContainText(/deletes 2 entries and 2 notes.*deletes nothing/s);
     await page.getByRole("radio", { name: "Replace with imported" }).click();
     await expect(app.sheet()).toContainText("deletes 1 entry and 2 notes");
     await app.button("Cancel").click();
@@ -47,7 +47,7 @@ test.describe("importing into a list", () => {
         await page.getByRole("radio", { name: choice }).click();
         await app.id(button).click();
       }
-      await app.failSql("INSERT INTO Note");
+      await app.failSql("COMMIT");
       await tryImport();
       await expect(app.sheet().getByRole("alert")).toContainText("Nothing was changed");
       await app.healSql();
@@ -89,7 +89,7 @@ test("a colleague's file names the few entries that differ, and says how", async
   const changed = [
     { ...MUM, phone: "202 555 0199" },
     { ...ANA, notes: [ANA.notes[0], "Moved upstairs"] },
-    { ...CY, name: "{{stored}} $t(common.call)", company: "Depot" },
+    { ...CY, name: "{{field}} $t(common.call)", company: "Depot" },
   ];
   await app.chooseFile(backupOf([...changed, ...same]));
   for (const line of [
@@ -97,12 +97,12 @@ test("a colleague's file names the few entries that differ, and says how", async
     "146 entries are identical to yours.",
     "3 entries differ",
     "Code 1, Mum",
-    "Phone: “202 555 0001” in your list, “202 555 0199” in the file",
+    "Phone in your list: 202 555 0001 Phone in the file: 202 555 0199",
     "Code 22, Ana Ruiz",
     "1 note only in your list: “Ring twice, dog is friendly”",
     "1 note only in the file: “Moved upstairs”",
-    "Name: “Cy” in your list, “{{stored}} $t(common.call)” in the file",
-    "Company: blank in your list, “Depot” in the file",
+    "Name in your list: Cy Name in the file: {{field}} $t(common.call)",
+    "Company in your list: (blank) Company in the file: Depot",
   ]) {
     await expect(app.text(line)).toBeVisible();
   }

@@ -18,7 +18,7 @@ async function causeOf(error: unknown): Promise<LoadFailure> {
   // A browser lets one tab at a time hold the database's file. Only the text crosses from the worker.
   if (String(error).includes("NoModificationAllowedError")) return "otherTab";
   if (isDamage(error)) return "damaged";
-  return isStorageFull(error) || !(await deviceFolder.hasRoom()) ? "full" : "unreadable";
+  return isStorageFull(error) || (await deviceFolder.lacksRoom(error)) ? "full" : "unreadable";
 }
 
 /** No screen is shown until this has loaded everything. */

@@ -1,5 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { differingFields, textsMissingFrom, type Conflict } from "@/backup/conflicts";
+import type { FieldName } from "@/model/entry";
+import type { EntryFields } from "@/model/records";
+import { keepDigitOrder } from "@/notes/digit-order";
 import { Text } from "@/ui/text";
 import { EntryGroup, NamedEntry } from "./entry-group";
 
@@ -15,7 +18,7 @@ function LoneNotes({ side, texts }: LoneNotesProps) {
   if (texts.length === 0) return null;
   const quoted: string[] = texts
     .slice(0, NOTES_QUOTED)
-    .map((text) => t("preview.quoted", { text }));
+    .map((text) => t("preview.quoted", { text: keepDigitOrder(text) }));
   if (texts.length > NOTES_QUOTED) quoted.push("…");
   return (
     <Text size="label" tone="muted" numberOfLines={6}>
@@ -28,19 +31,16 @@ function ConflictRow(conflict: Conflict) {
   const { t } = useTranslation();
   const { stored, storedNotes, imported } = conflict;
 
-  function quote(text: string | null): string {
-    return text === null ? t("preview.noValue") : t("preview.quoted", { text });
+  function describe(side: "valueHere" | "valueInFile", entry: EntryFields, field: FieldName) {
+    const value = entry[field] ?? t("preview.noValue");
+    return t(`preview.${side}`, { field: t(`fields.${field}`), value });
   }
 
   return (
     <NamedEntry code={stored.code} name={stored.name}>
       {differingFields(conflict).map((field) => (
         <Text key={field} size="label" tone="muted">
-          {t("preview.fieldDiffers", {
-            field: t(`fields.${field}`),
-            stored: quote(stored[field]),
-            imported: quote(imported[field]),
-          })}
+          {`${describe("valueHere", stored, field)}\n${describe("valueInFile", imported, field)}`}
         </Text>
       ))}
       <LoneNotes side="notesOnlyHere" texts={textsMissingFrom(imported.notes, storedNotes)} />

@@ -7,11 +7,13 @@ import type { Backup } from "@/backup/reading/read-backup";
 import { useProgress } from "@/backup/use-progress";
 import { describeFailure } from "@/i18n/describe-failure";
 import type { Directory } from "@/store/directory";
+import { CapTextScale } from "@/ui/appearance";
 import { Button, shareRow } from "@/ui/button";
 import { Choices } from "@/ui/choices";
 import { Message } from "@/ui/message";
 import { Sheet } from "@/ui/sheet";
 import { SectionTitle, Text } from "@/ui/text";
+import { PINNED_SCALE } from "@/ui/theme";
 import { useAction } from "@/ui/use-action";
 import { ConflictList } from "./conflict-list";
 import { describeContents, describeLoss, lossOf } from "./describe-preview";
@@ -64,7 +66,7 @@ export function ImportPreview({ backup, directory, onImport, ...props }: ImportP
 
   const consequence =
     props.consequence ??
-    `${describeLoss(t, "merge", losses[choice])}\n${describeLoss(t, "replace", losses.replaceAll)}`;
+    `${describeLoss(t, "replace", losses.replaceAll)}\n${describeLoss(t, "merge", losses[choice])}`;
   const progress = percent ? t("backup.importingPart", { percent }) : t("backup.importing");
   const buttons = (
     <>
@@ -95,7 +97,11 @@ export function ImportPreview({ backup, directory, onImport, ...props }: ImportP
       error={apply.error ? describeFailure(t, t("backup.importFailed"), apply.error) : undefined}
       onClose={props.onClose}
     >
-      {!isTall && <Text size="label">{consequence}</Text>}
+      {!isTall && (
+        <CapTextScale at={PINNED_SCALE}>
+          <Text size="label">{consequence}</Text>
+        </CapTextScale>
+      )}
       {identicalCount > 0 && (
         <Text size="label" tone="muted">
           {t("preview.identical", { count: identicalCount })}

@@ -1,8 +1,7 @@
 export const backup = {
   failure: {
     loadTitle: "Couldn't open your speed dials",
-    damaged:
-      "The file that holds your list is damaged. You can restore a backup or start with an empty list. The damaged file is kept either way.",
+    damaged: "The file that holds your list is damaged.",
     full: "This device's storage is full. Free some space, then retry. Nothing was deleted.",
     unreadable: "The saved list could not be read. Nothing was deleted.",
     newer:
@@ -67,9 +66,10 @@ export const backup = {
     differing_one: "{{count}} entry differs",
     differing_other: "{{count}} entries differ",
     code: "Code {{code}}",
-    fieldDiffers: "{{field}}: {{stored}} in your list, {{imported}} in the file",
+    valueHere: "{{field}} in your list: {{value}}",
+    valueInFile: "{{field}} in the file: {{value}}",
     quoted: "“{{text}}”",
-    noValue: "blank",
+    noValue: "(blank)",
     notesOnlyHere_one: "{{count}} note only in your list: {{texts}}",
     notesOnlyHere_other: "{{count}} notes only in your list: {{texts}}",
     notesOnlyInFile_one: "{{count}} note only in the file: {{texts}}",

@@ -4,8 +4,7 @@ import type { Translated } from "@/i18n/strings";
 export const backup: Translated<typeof english> = {
   failure: {
     loadTitle: "No se pudo abrir tu lista",
-    damaged:
-      "El archivo que guarda tu lista está dañado. Puedes restaurar una copia de seguridad o empezar con una lista vacía. En ambos casos se conserva el archivo dañado.",
+    damaged: "El archivo que guarda tu lista está dañado.",
     full: "No queda espacio en este dispositivo. Libera espacio y vuelve a intentarlo. No se eliminó nada.",
     unreadable: "No se pudo leer la lista guardada. No se eliminó nada.",
     newer:
@@ -76,9 +75,10 @@ export const backup: Translated<typeof english> = {
     differing_many: "{{count}} entradas son distintas",
     differing_other: "{{count}} entradas son distintas",
     code: "Código {{code}}",
-    fieldDiffers: "{{field}}: {{stored}} en tu lista, {{imported}} en el archivo",
+    valueHere: "{{field}} en tu lista: {{value}}",
+    valueInFile: "{{field}} en el archivo: {{value}}",
     quoted: "«{{text}}»",
-    noValue: "en blanco",
+    noValue: "(en blanco)",
     notesOnlyHere_one: "{{count}} nota solo en tu lista: {{texts}}",
     notesOnlyHere_many: "{{count}} notas solo en tu lista: {{texts}}",
     notesOnlyHere_other: "{{count}} notas solo en tu lista: {{texts}}",

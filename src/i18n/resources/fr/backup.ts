@@ -4,8 +4,7 @@ import type { Translated } from "@/i18n/strings";
 export const backup: Translated<typeof english> = {
   failure: {
     loadTitle: "Impossible d’ouvrir votre liste",
-    damaged:
-      "Le fichier qui contient votre liste est abîmé. Vous pouvez restaurer une sauvegarde ou repartir d’une liste vide. Dans les deux cas, le fichier abîmé est conservé.",
+    damaged: "Le fichier qui contient votre liste est endommagé.",
     full: "Le stockage de cet appareil est plein. Libérez de l’espace, puis réessayez. Rien n’a été supprimé.",
     unreadable: "La liste enregistrée n’a pas pu être lue. Rien n’a été supprimé.",
     newer:
@@ -17,11 +16,11 @@ export const backup: Translated<typeof english> = {
   recovery: {
     restore: "Restaurer une sauvegarde",
     restoreBody:
-      "Fusionner ou remplacer revient ici au même : cette sauvegarde devient votre liste. Le fichier abîmé est conservé.",
+      "Fusionner ou remplacer revient ici au même : cette sauvegarde devient votre liste. Le fichier endommagé est conservé.",
     startEmpty: "Repartir de zéro",
     startEmptyTitle: "Repartir d’une liste vide ?",
     startEmptyBody:
-      "Le fichier abîmé est conservé, mais l’app n’essaiera plus de l’ouvrir. Vous pourrez importer une sauvegarde plus tard, dans Réglages.",
+      "Le fichier endommagé est conservé, mais l’app n’essaiera plus de l’ouvrir. Vous pourrez importer une sauvegarde plus tard, dans Réglages.",
     startEmptyFailed: "Impossible de créer une nouvelle liste. Rien n’a été modifié.",
   },
   backup: {
@@ -79,9 +78,10 @@ export const backup: Translated<typeof english> = {
     differing_many: "{{count}} fiches sont différentes",
     differing_other: "{{count}} fiches sont différentes",
     code: "Code {{code}}",
-    fieldDiffers: "{{field}} : {{stored}} dans votre liste, {{imported}} dans le fichier",
+    valueHere: "{{field}} dans votre liste : {{value}}",
+    valueInFile: "{{field}} dans le fichier : {{value}}",
     quoted: "« {{text}} »",
-    noValue: "rien",
+    noValue: "(vide)",
     notesOnlyHere_one: "{{count}} note seulement dans votre liste : {{texts}}",
     notesOnlyHere_many: "{{count}} notes seulement dans votre liste : {{texts}}",
     notesOnlyHere_other: "{{count}} notes seulement dans votre liste : {{texts}}",

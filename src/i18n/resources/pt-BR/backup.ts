@@ -4,8 +4,7 @@ import type { Translated } from "@/i18n/strings";
 export const backup: Translated<typeof english> = {
   failure: {
     loadTitle: "Não foi possível abrir sua lista",
-    damaged:
-      "O arquivo que guarda sua lista está danificado. Você pode restaurar um backup ou começar com uma lista vazia. Nos dois casos, o arquivo danificado é mantido.",
+    damaged: "O arquivo que guarda sua lista está danificado.",
     full: "Este aparelho está sem espaço. Libere espaço e tente de novo. Nada foi excluído.",
     unreadable: "Não foi possível ler a lista salva. Nada foi excluído.",
     newer:
@@ -78,9 +77,10 @@ export const backup: Translated<typeof english> = {
     differing_many: "{{count}} registros são diferentes",
     differing_other: "{{count}} registros são diferentes",
     code: "Código {{code}}",
-    fieldDiffers: "{{field}}: {{stored}} na sua lista, {{imported}} no arquivo",
+    valueHere: "{{field}} na sua lista: {{value}}",
+    valueInFile: "{{field}} no arquivo: {{value}}",
     quoted: "“{{text}}”",
-    noValue: "em branco",
+    noValue: "(em branco)",
     notesOnlyHere_one: "{{count}} nota só na sua lista: {{texts}}",
     notesOnlyHere_many: "{{count}} notas só na sua lista: {{texts}}",
     notesOnlyHere_other: "{{count}} notas só na sua lista: {{texts}}",
