@@ -30,6 +30,10 @@ export interface DraftPlace {
   speedDialId: string;
 }
 
+export function isForNewNote({ id, speedDialId }: DraftPlace): boolean {
+  return id === speedDialId;
+}
+
 /** Text that was typed and not saved yet. */
 export interface Draft extends DraftPlace {
   text: string;

@@ -1,5 +1,6 @@
-import { inTransaction, type Connection } from "./connection";
+import { isForNewNote, type DraftPlace } from "@/model/records";
 import { ENTRY_COLUMNS, NOTE_COLUMNS } from "./columns";
+import { inTransaction, type Connection } from "./connection";
 import { loadContents } from "./load-contents";
 import { prepareDatabase } from "./migrations";
 import type { Change, OnProgress, Storage } from "./storage";
@@ -20,48 +21,62 @@ function deleteSql(table: string): string {
   return `DELETE FROM ${table} WHERE id IN (SELECT value ->> 'id' FROM json_each(?))`;
 }
 
-/** A draft is a column of its entry or note, so it cannot outlive either. */
-function setDraftSql(text: string): string[] {
-  return ["SpeedDial", "Note"].map(
-    (table) =>
-      `UPDATE ${table} SET draft = ${text} FROM json_each(?) WHERE ${table}.id = value ->> 'id'`,
-  );
+const PUT_ENTRIES = putSql("SpeedDial", ENTRY_COLUMNS);
+const PUT_NOTES = putSql("Note", NOTE_COLUMNS);
+const PUT_SETTINGS =
+  "INSERT OR REPLACE INTO Setting SELECT value ->> 0, value ->> 1 FROM json_each(?)";
+
+interface Step {
+  sql: string;
+  rows: readonly unknown[];
 }
 
-const WRITES = [
-  ["deleteEntries", deleteSql("SpeedDial")],
-  ["putEntries", putSql("SpeedDial", ENTRY_COLUMNS)],
-  ["deleteNotes", deleteSql("Note")],
-  ["putNotes", putSql("Note", NOTE_COLUMNS)],
-  ["deleteDrafts", ...setDraftSql("NULL")],
-  ["putDrafts", ...setDraftSql("value ->> 'text'")],
-] satisfies [keyof Change, ...string[]][];
+function stepsFor(sql: string, rows: readonly unknown[] = []): Step[] {
+  return Array.from({ length: Math.ceil(rows.length / ROWS_A_CALL) }, (_, at) => ({
+    sql,
+    rows: rows.slice(at * ROWS_A_CALL, (at + 1) * ROWS_A_CALL),
+  }));
+}
 
-const PUT_SETTINGS = "INSERT OR REPLACE INTO Setting SELECT key, value FROM json_each(?)";
+/** A draft is a column of its entry or note, so it cannot outlive either. */
+function draftSteps(text: string, places: readonly DraftPlace[] = []): Step[] {
+  return places.map((place) => {
+    const table = isForNewNote(place) ? "SpeedDial" : "Note";
+    const sql = `UPDATE ${table} SET draft = ${text} FROM json_each(?) WHERE ${table}.id = value ->> 'id'`;
+    return { sql, rows: [place] };
+  });
+}
+
+function stepsOf(change: Change): Step[] {
+  return [
+    ...stepsFor(deleteSql("SpeedDial"), change.deleteEntries),
+    ...stepsFor(PUT_ENTRIES, change.putEntries),
+    ...stepsFor(deleteSql("Note"), change.deleteNotes),
+    ...stepsFor(PUT_NOTES, change.putNotes),
+    ...draftSteps("NULL", change.deleteDrafts),
+    ...draftSteps("value ->> 'text'", change.putDrafts),
+    ...stepsFor(PUT_SETTINGS, Object.entries(change.putSettings ?? {})),
+  ];
+}
 
 export async function openSqliteStorage(connection: Connection): Promise<Storage> {
   await prepareDatabase(connection);
 
-  async function write(change: Change, onProgress?: OnProgress): Promise<void> {
-    const total = WRITES.reduce((sum, [part]) => sum + (change[part]?.length ?? 0), 0);
-    let sent = 0;
-    if (change.deleteAllEntries) await connection.execAsync("DELETE FROM SpeedDial");
-    for (const [part, ...statements] of WRITES) {
-      const rows = change[part] ?? [];
-      for (let from = 0; from < rows.length; from += ROWS_A_CALL) {
-        const slice = rows.slice(from, from + ROWS_A_CALL);
-        const json = JSON.stringify(slice);
-        for (const sql of statements) await connection.runAsync(sql, json);
-        sent += slice.length;
-        onProgress?.(sent / total);
+  function commit(change: Change, onProgress?: OnProgress): Promise<void> {
+    const steps = stepsOf(change);
+
+    async function write(): Promise<void> {
+      if (change.deleteAllEntries) await connection.execAsync("DELETE FROM SpeedDial");
+      for (const [at, { sql, rows }] of steps.entries()) {
+        await connection.runAsync(sql, JSON.stringify(rows));
+        onProgress?.((at + 1) / steps.length);
       }
     }
-    if (change.putSettings)
-      await connection.runAsync(PUT_SETTINGS, JSON.stringify(change.putSettings));
+
+    // A keystroke races the app being closed. Its one statement is a transaction by itself.
+    const isKeystroke = change.putDrafts && steps.length === 1 && !change.deleteAllEntries;
+    return isKeystroke ? write() : inTransaction(connection, write);
   }
 
-  return {
-    load: () => loadContents(connection),
-    commit: (change, onProgress) => inTransaction(connection, () => write(change, onProgress)),
-  };
+  return { load: () => loadContents(connection), commit };
 }

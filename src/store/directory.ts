@@ -1,5 +1,12 @@
 import { EMPTY_INDEX, updateIndex, type CodeIndex } from "@/model/code-index";
-import type { Draft, DraftPlace, Note, Settings, SpeedDial } from "@/model/records";
+import {
+  isForNewNote,
+  type Draft,
+  type DraftPlace,
+  type Note,
+  type Settings,
+  type SpeedDial,
+} from "@/model/records";
 import type { Change, Contents } from "@/storage/storage";
 import { changeItems, itemsOf, type ByEntry } from "./by-entry";
 
@@ -35,7 +42,7 @@ export function draftsOf(directory: Directory, entryId: string): readonly Draft[
 /** A stray space in the field for a new note is stored like any text, but is nothing to lose. */
 export function draftCountOf(directory: Directory, entryId: string): number {
   const drafts = draftsOf(directory, entryId);
-  return drafts.filter(({ id, text }) => id !== entryId || text.trim() !== "").length;
+  return drafts.filter((draft) => !isForNewNote(draft) || draft.text.trim() !== "").length;
 }
 
 export function directoryFrom({ entries, notes, drafts, settings }: Contents): Directory {

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
-import type { Draft, DraftPlace } from "@/model/records";
+import { isForNewNote, type Draft, type DraftPlace } from "@/model/records";
 import type { Change } from "@/storage/storage";
 import type { DirectoryStore } from "@/store/directory-store";
 import { addNote, editNote } from "@/store/plans";
-import { isForNewNote, leftAfterSave } from "./typing";
+import { leftAfterSave } from "./typing";
 
 /** What a field holds that storage does not hold yet. */
 interface Unstored {

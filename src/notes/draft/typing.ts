@@ -1,8 +1,4 @@
-import type { Draft, DraftPlace } from "@/model/records";
-
-export function isForNewNote({ id, speedDialId }: DraftPlace): boolean {
-  return id === speedDialId;
-}
+import { isForNewNote, type Draft } from "@/model/records";
 
 /**
  * What stays in a field that holds `typed` by the time `saved` is stored. Words typed on after Add
