@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from "react-native";
 import type { Note, SpeedDial } from "@/model/records";
 import { RevealContext, RoomContext, useViewport } from "@/notes/viewport";
-import { marksIn } from "@/search/marks";
+import { notesHitBy } from "@/search/reasons";
 import { appStore, useNotes } from "@/store/app-store";
 import { draftsOf } from "@/store/directory";
 import { SectionTitle, Text } from "@/ui/text";
@@ -21,7 +21,7 @@ interface NoteListProps {
 }
 
 function findSought(entry: SpeedDial, notes: readonly Note[], query: string): Sought {
-  const hits = notes.filter((note) => marksIn(note.text, query).length > 0).slice(0, 1);
+  const hits = notesHitBy(entry, notes, query);
   if (hits.length > 0) return { heading: "found", ids: hits.map((note) => note.id) };
   const drafts = draftsOf(appStore.state.getState(), entry.id);
   return { heading: "leftOff", ids: drafts.map((draft) => draft.id) };
