@@ -4,11 +4,11 @@ import { View } from "react-native";
 import type { SpeedDial } from "@/model/records";
 import { CapTextScale, themedStyles, useTextScale } from "@/ui/appearance";
 import { Text } from "@/ui/text";
+import { emWidth } from "@/ui/text-width";
 import { radius, space, typeSize } from "@/ui/theme";
 
 /** The width of a word of fourteen letters. Text stops growing where one would break. */
 export const WORD_EMS = 8;
-const NAME_WIDTH = WORD_EMS * typeSize.title;
 
 interface EntrySummaryProps {
   entry: SpeedDial;
@@ -18,7 +18,9 @@ interface EntrySummaryProps {
 export function EntrySummary({ entry, width }: EntrySummaryProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const scale = Math.min(useTextScale(), width / NAME_WIDTH);
+  const scale = Math.min(useTextScale(), width / (WORD_EMS * typeSize.title));
+  // The name goes under the code when it would have less room than this beside it.
+  const nameWidth = Math.min(emWidth(entry.name), WORD_EMS) * typeSize.title * scale;
   const source = t(entry.sourceContactId ? "detail.picked" : "detail.typed");
   const facts = [entry.jobTitle, entry.company, source].filter((fact) => fact !== null);
   return (
@@ -35,12 +37,12 @@ export function EntrySummary({ entry, width }: EntrySummaryProps) {
             role="heading"
             aria-level={1}
             size="title"
-            style={[styles.name, { flexBasis: NAME_WIDTH * scale }]}
+            style={[styles.name, { flexBasis: nameWidth }]}
           >
             {entry.name}
           </Text>
         </View>
-        <Text selectable digits size="lead">
+        <Text selectable digits>
           {entry.phone}
         </Text>
       </CapTextScale>

@@ -21,6 +21,7 @@ const MOST_LINES = 8;
 const ROOMY_WIDTH = 320;
 // The buttons when they go under the field, the status line, and the gaps between them.
 const AROUND_FIELD = 108;
+const MESSAGE_HEIGHT = 96;
 
 interface NoteEditorProps {
   draft: Draft;
@@ -64,15 +65,12 @@ export function NoteEditor({
   const { t } = useTranslation();
   const { fontSize, lineHeight } = useTypography({});
   const room = use(RoomContext);
-  const inView = useStayInView();
+  const { viewProps, keepInView } = useStayInView();
   const draftError = useDraftError(draft);
   const [refusedText, setRefusedText] = useState<string | null>(null);
   const checked = checkNote(draft.text);
   const length = countCharacters(tidyText(draft.text));
   const showsFault = !checked.ok && (length > NOTE_LIMIT || refusedText === draft.text);
-  // The buttons go under the field when they would leave it narrower than this.
-  const leastWidth = onCancel ? ROOMY_WIDTH : Math.min(9 * fontSize, ROOMY_WIDTH);
-  const maxHeight = clamp(room - AROUND_FIELD, lineHeight + space.xl, MOST_LINES * lineHeight);
 
   const save = useAction(async () => {
     if (!checked.ok) return setRefusedText(draft.text);
@@ -82,11 +80,18 @@ export function NoteEditor({
 
   function type(text: string): void {
     save.clearError();
+    keepInView();
     onType(storableText(text));
   }
 
+  const error = save.error ?? draftError;
+  const spareHeight = room - AROUND_FIELD - (showsFault || error ? MESSAGE_HEIGHT : 0);
+  const maxHeight = clamp(spareHeight, lineHeight + space.xl, MOST_LINES * lineHeight);
+  // The buttons go under the field when they would leave it narrower than this.
+  const leastWidth = onCancel ? ROOMY_WIDTH : Math.min(9 * fontSize, ROOMY_WIDTH);
+
   return (
-    <View {...inView} style={styles.editor}>
+    <View {...viewProps} style={styles.editor}>
       <CapTextScale at={PINNED_SCALE}>
         <View style={styles.controls}>
           <View style={[styles.field, { flexBasis: leastWidth }]}>
@@ -118,7 +123,7 @@ export function NoteEditor({
           </View>
         </View>
         <StatusLine status={status} length={length} />
-        <FailureMessage error={save.error ?? draftError}>
+        <FailureMessage error={error}>
           {t(save.error ? "common.saveFailed" : "notes.draftFailed")}
         </FailureMessage>
       </CapTextScale>

@@ -3,8 +3,8 @@ import type { View } from "react-native";
 import { RevealContext, RoomContext } from "@/notes/viewport";
 
 /**
- * Props for a view that is kept whole in view while the focus is inside it: when it grows, and when
- * the keyboard takes room. Room that is given back moves nothing.
+ * Keeps the view that gets `viewProps` whole in view while the focus is inside it: when it grows, and
+ * when the keyboard takes room. Room that is given back moves nothing.
  */
 export function useStayInView() {
   const reveal = use(RevealContext);
@@ -27,9 +27,9 @@ export function useStayInView() {
     hasFocus.current = false;
   }
 
-  function onLayout(): void {
+  function keepInView(): void {
     if (hasFocus.current) reveal(ref);
   }
 
-  return { ref, onFocus, onBlur, onLayout };
+  return { viewProps: { ref, onFocus, onBlur, onLayout: keepInView }, keepInView };
 }
