@@ -1,14 +1,18 @@
 import { createContext, use, type PropsWithChildren } from "react";
-import { StyleSheet, useColorScheme } from "react-native";
+import { StyleSheet, useColorScheme, useWindowDimensions } from "react-native";
 import { useSystemTextScale } from "./text-scale";
-import { palettes, type Palette, type Scheme } from "./theme";
+import { COLUMN_WIDTH, palettes, space, typeSize, type Palette, type Scheme } from "./theme";
 
 const SchemeContext = createContext<Scheme>("light");
 const ScaleContext = createContext(1);
 
+// A long ordinary word. Text stops growing where one would no longer fit a line in a card.
+const WORD_EMS = 7.1;
+
 export function AppearanceProvider({ children }: PropsWithChildren) {
   const scheme = useColorScheme() === "dark" ? "dark" : "light";
-  const scale = useSystemTextScale();
+  const line = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 4 * space.lg;
+  const scale = Math.min(useSystemTextScale(), Math.max(1, line / (WORD_EMS * typeSize.body)));
   return (
     <SchemeContext value={scheme}>
       <ScaleContext value={scale}>{children}</ScaleContext>
