@@ -8,9 +8,9 @@ import {
   type ViewStyle,
 } from "react-native";
 import { opacity, TARGET } from "./theme";
-import { tapGuard, useControl } from "./touch/controls";
+import { useControl } from "./touch/controls";
 import { LANDING_PROPS, touchOf } from "./touch/pointer";
-import { distance, type Touch } from "./touch/tap-guard";
+import { isSwipe, tapGuard, type Touch } from "./touch/tap-guard";
 
 export interface TouchableProps extends Omit<PressableProps, "onPressIn"> {
   style?: StyleProp<ViewStyle>;
@@ -23,8 +23,6 @@ export interface TouchableProps extends Omit<PressableProps, "onPressIn"> {
 interface Landing extends Touch {
   subject: unknown;
 }
-
-const SWIPE_DISTANCE = 32;
 
 /**
  * Anything that can be tapped: large enough for a thumb, dimmed while pressed or disabled, and deaf
@@ -45,7 +43,7 @@ export function Touchable({ style, subject, ignoresSwipes, onPress, ...props }: 
     landing.current = null;
     if (touch) {
       if (!landed || landed.subject !== subject) return;
-      if (ignoresSwipes && distance(landed, touch) > SWIPE_DISTANCE) return;
+      if (ignoresSwipes && isSwipe(landed, touch)) return;
       tapGuard.noteTap(control, touch);
     }
     onPress?.(event);

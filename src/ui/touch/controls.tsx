@@ -2,10 +2,8 @@ import { NavigationContext } from "expo-router/react-navigation";
 import { createContext, use, useEffect, useId, useMemo, useRef } from "react";
 import { View, type GestureResponderEvent, type ViewProps } from "react-native";
 import { LANDING_PROPS, touchOf } from "./pointer";
-import { createTapGuard, type Control } from "./tap-guard";
+import { tapGuard, type Control } from "./tap-guard";
 import { useLatest } from "./use-latest";
-
-export const tapGuard = createTapGuard();
 
 const LayerContext = createContext("");
 

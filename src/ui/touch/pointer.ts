@@ -1,4 +1,5 @@
-import type { GestureResponderEvent, PressableProps } from "react-native";
+import type { SyntheticEvent } from "react";
+import type { GestureResponderEvent, PressableProps, ViewProps } from "react-native";
 import type { Touch } from "./tap-guard";
 
 // Gesture handler's events carry no time, and reach JavaScript about two frames after the glass.
@@ -20,3 +21,19 @@ export const LANDING_PROPS: Record<"view" | "press", keyof PressableProps> = {
   view: "onTouchStart",
   press: "onPressIn",
 };
+
+export interface TouchlessProps extends ViewProps {
+  onClick(event: GestureResponderEvent): void;
+  onKeyDownCapture?(event: SyntheticEvent): void;
+}
+
+/** VoiceOver sends a tap event. TalkBack, a D-pad and Enter click a view that is focusable. */
+export function touchlessProps(activate: () => void): TouchlessProps {
+  return {
+    focusable: true,
+    onAccessibilityTap: activate,
+    onClick({ nativeEvent }) {
+      if (!("pointerType" in nativeEvent)) activate();
+    },
+  };
+}

@@ -1,4 +1,5 @@
 import type { GestureResponderEvent, PressableProps } from "react-native";
+import type { TouchlessProps } from "./pointer";
 import type { Touch } from "./tap-guard";
 
 let latestTime = 0;
@@ -24,3 +25,16 @@ export const LANDING_PROPS: Record<"view" | "press", keyof PressableProps> = {
   view: "onPointerDown",
   press: "onPointerDown",
 };
+
+/** A click with no pointer behind it comes from a screen reader, Enter or Space. */
+export function touchlessProps(activate: () => void): TouchlessProps {
+  return {
+    // Gesture handler would count Enter as a finger too, and a digit would enter twice.
+    onKeyDownCapture: (event) => event.stopPropagation(),
+    // The mouse events that a browser makes up after a tap would land on what the tap opened.
+    onTouchEnd: (event) => event.cancelable && event.preventDefault(),
+    onClick(event) {
+      if (!touchOf(event)) activate();
+    },
+  };
+}

@@ -27,9 +27,14 @@ interface Tap extends Touch {
 const GUARD_MS = 700;
 const GUARD_DISTANCE = 40;
 const STILL_DISTANCE = 1;
+const SWIPE_DISTANCE = 32;
 
-export function distance(a: Point, b: Point): number {
+function distance(a: Point, b: Point): number {
   return Math.hypot(a.x - b.x, a.y - b.y);
+}
+
+export function isSwipe(from: Point, to: Point): boolean {
+  return distance(from, to) > SWIPE_DISTANCE;
 }
 
 /** Keeps the second half of a double tap from whatever the first half brought under the finger. */
@@ -67,3 +72,5 @@ export function createTapGuard() {
 
   return { register, noteTap, noteTouch, admits };
 }
+
+export const tapGuard = createTapGuard();
