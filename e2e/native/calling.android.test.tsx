@@ -1,10 +1,18 @@
-import { screen } from "expo-router/testing-library";
-import { phone } from "./phone";
+import { act, screen } from "expo-router/testing-library";
+import { roll } from "./fingers";
+import { later, phone } from "./phone";
+import { changeAppState } from "./telephony";
 import { ANA, call, DENIED, launchWith, tapId, tapText, type, typedCode, wait } from "./user";
 
 const NUMBER = "+12025550143";
 
-beforeEach(() => launchWith([ANA, { ...ANA, code: "1", name: "Help", phone: "112" }]));
+beforeEach(() =>
+  launchWith([
+    ANA,
+    { ...ANA, code: "1", name: "Help", phone: "112" },
+    { ...ANA, code: "5", name: "Depot", phone: "5555" },
+  ]),
+);
 
 test("2. Exact call", async () => {
   phone.hasCallPermission = true;
@@ -15,15 +23,46 @@ test("2. Exact call", async () => {
   expect(typedCode()).toBe("");
 });
 
-test("the first call asks for permission, and granting continues it once", async () => {
-  let answer;
-  phone.permissionAnswer = new Promise((resolve) => (answer = resolve));
-  await call("22");
-  await tapId("call-button");
-  expect(phone.placed).toEqual([]);
-  answer("granted");
+test("the first call asks for permission, and granting continues the latest call once", async () => {
+  phone.permissionAnswer = later();
+  await roll("5", "call-button", "2", "2", "call-button");
+  // The prompt pauses the activity.
+  act(() => changeAppState("background"));
   await wait();
-  expect(phone).toMatchObject({ placed: [NUMBER], permissionRequests: 1 });
+  expect(phone.placed).toEqual([]);
+  phone.permissionAnswer.give("granted");
+  await wait();
+  expect(phone).toMatchObject({ placed: [NUMBER], opened: [], permissionRequests: 1 });
+});
+
+test("the plea for permission is still there after the dialer, and goes once it is given", async () => {
+  async function leaveAndReturn() {
+    for (const status of ["background", "active"]) act(() => changeAppState(status));
+    await wait();
+  }
+  phone.permissionAnswer = "denied";
+  await call("22");
+  await leaveAndReturn();
+  expect(screen.getByText(DENIED)).toBeVisible();
+  expect(screen.getByTestId("last-call")).toBeVisible();
+  phone.hasCallPermission = true;
+  await leaveAndReturn();
+  expect(screen.queryByText(DENIED)).toBeNull();
+});
+
+test("a direct call that throws opens the dialer", async () => {
+  Object.assign(phone, { hasCallPermission: true, telecomThrows: true });
+  await call("22");
+  expect([phone.opened, screen.queryByText("Try again")]).toEqual([[`tel:${NUMBER}`], null]);
+});
+
+test("the mobile network's country adds its emergency numbers", async () => {
+  type("15");
+  expect(screen.queryByTestId("open-dialer")).toBeNull();
+  await tapId("key-clear");
+  phone.networkCountry = "fr";
+  type("15");
+  expect(screen.getByTestId("open-dialer")).toHaveTextContent(/Emergency 15/);
 });
 
 test.each(["denied", "never_ask_again"])(

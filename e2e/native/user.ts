@@ -1,4 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { Platform } from "react-native";
 import { importEntries } from "@/backup/import-plan";
 import { calls } from "@/calling/calls";
 import { loadDirectory } from "@/shell/startup";
@@ -20,16 +21,27 @@ export function wait(milliseconds = 1500) {
 
 /** Starts the real routes on a new database that holds these entries. */
 export async function launchWith(entries) {
-  calls.forget();
+  calls.state.setState(calls.state.getInitialState());
   await loadDirectory();
   await appStore.write(importEntries(entries, "replaceAll"));
   renderRouter("src/app");
   await wait();
 }
 
+/** Activates a control as its platform's screen reader does, with no finger and no position. */
+function activate(element) {
+  const event = { nativeEvent: {} };
+  let target = element;
+  while (target && !target.props.onAccessibilityTap) target = target.parent;
+  if (!target) fireEvent.press(element, event);
+  // RCTViewComponentView.mm, accessibilityActivate.
+  else if (Platform.OS === "ios") act(() => target.props.onAccessibilityTap());
+  // ReactViewManager.kt: only a focusable view hears the click of TalkBack, a D-pad or Enter.
+  else if (target.props.focusable) act(() => target.props.onClick(event));
+}
+
 export async function tap(element) {
-  // With no position, as Pressability passes on a screen reader's click.
-  fireEvent.press(element, { nativeEvent: {} });
+  activate(element);
   // In steps, since each can open a sheet that then has its own wait.
   for (let step = 0; step < 4; step++) await wait(700);
 }
@@ -42,12 +54,8 @@ export function tapText(text) {
   return tap(screen.getByText(text));
 }
 
-/** Types as a screen reader does: with the one activation that its platform sends. */
 export function type(code) {
-  for (const digit of code) {
-    const key = screen.getByTestId(`key-${digit}`);
-    fireEvent(key, key.props.onAccessibilityTap ? "accessibilityTap" : "accessibilityAction");
-  }
+  for (const digit of code) activate(screen.getByTestId(`key-${digit}`));
 }
 
 export async function call(code) {

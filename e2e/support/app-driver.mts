@@ -97,9 +97,39 @@ export async function driveApp(page, url) {
         await app.touch("touchEnd", finger, point);
       };
     },
-    /** Real touch input. Each finger has a number, so that fingers can overlap. */
-    touch: (type, finger, point) =>
-      devtools.send("Input.dispatchTouchEvent", { type, touchPoints: [{ ...point, id: finger }] }),
+    /** Two rolling thumbs: each finger lands 10 ms before the one before it lifts. */
+    async roll(...targets) {
+      let held = null;
+      let at = Date.now();
+      for (const [finger, target] of targets.entries()) {
+        const point = await app.centreOf(target.length === 1 ? `key-${target}` : target);
+        // Only a digit after a call is held to the pace, so that a busy machine cannot spoil it.
+        const isPaced = held?.isCall && target.length === 1;
+        at = isPaced ? at + 120 : Math.max(at + 120, Date.now());
+        await app.touch("touchStart", finger, point, at);
+        if (held) await app.touch("touchEnd", held.finger, held.point, at + 10);
+        held = { finger, point, isCall: target.length > 1 };
+      }
+      await app.touch("touchEnd", held.finger, held.point, at + 100);
+    },
+    /** Taps one spot twice, with `gap` ms from the first lift to the second landing. */
+    async tapTwice(target, gap) {
+      await target.scrollIntoViewIfNeeded();
+      await page.waitForTimeout(750);
+      const { x, y, width, height } = await target.boundingBox();
+      const point = { x: x + width / 2, y: y + height / 2 };
+      const start = Date.now();
+      for (const landing of [start, start + 40 + gap]) {
+        await app.touch("touchStart", 0, point, landing);
+        await app.touch("touchEnd", 0, point, landing + 40);
+      }
+    },
+    /** Real touch input, at the time `at` however late it arrives. Each finger has a number, so that fingers can overlap. */
+    async touch(type, finger, point, at = Date.now()) {
+      if (at > Date.now()) await page.waitForTimeout(at - Date.now());
+      const touchPoints = [{ ...point, id: finger }];
+      await devtools.send("Input.dispatchTouchEvent", { type, touchPoints, timestamp: at / 1000 });
+    },
   };
   return app;
 }

@@ -1,17 +1,29 @@
+import { AppState } from "react-native";
 import { useStore } from "zustand";
-import { createCallFlow, type CallProblem } from "./call-flow";
+import { useDirectory } from "@/store/app-store";
+import { playHaptic } from "@/ui/touch/haptics";
+import { createCallFlow, isUpToDate, type CallProblem } from "./call-flow";
 import { deviceCalls } from "./device-calls";
+import { needsSystemDialer } from "./emergency";
 
-/** The one way to a call, shared by the call button, result rows and Detail. */
-export const calls = createCallFlow(deviceCalls, () => performance.now());
+/** The one way to a call, shared by Dial and Detail. */
+export const calls = createCallFlow({
+  service: deviceCalls,
+  clock: () => performance.now(),
+  needsSystemDialer,
+  onCall: () => playHaptic("call"),
+});
 
-export function useLastCalledId(): string | null {
-  return useStore(calls.state, (call) => (call.handedOverAt === null ? null : call.entryId));
-}
+AppState.addEventListener("change", (status) => {
+  if (status === "active") void calls.reviewPermission();
+});
 
-/** The latest call's problem; with an id, only if it was a call to that entry. */
+/** What went wrong with the latest call, while its entry is unchanged. With an id, only for that entry. */
 export function useCallProblem(entryId?: string): CallProblem | null {
-  return useStore(calls.state, (call) =>
-    !entryId || call.entryId === entryId ? call.problem : null,
+  const problem = useStore(calls.state, (state) =>
+    entryId === undefined || state.problem?.callee.id === entryId ? state.problem : null,
+  );
+  return useDirectory((directory) =>
+    problem && isUpToDate(problem.callee, directory) ? problem : null,
   );
 }

@@ -1,12 +1,9 @@
-import { canOpenURL, openURL } from "expo-linking";
-import type { CallService } from "./call-service";
+import { canOpenURL } from "expo-linking";
+import { promptedCalls } from "./call-service";
+import { openTel } from "./open-tel";
 
-/** iOS and browsers show their own prompt. Cancelling it on iOS can reject. */
-async function openTel(number: string): Promise<"placed" | "unsupported"> {
-  const url = `tel:${number}`;
-  if (!(await canOpenURL(url))) return "unsupported";
-  await openURL(url);
-  return "placed";
-}
-
-export const deviceCalls: CallService = { placeCall: openTel, openDialer: openTel };
+export const deviceCalls = promptedCalls(async (number) => {
+  if (!(await canOpenURL(`tel:${number}`))) return "unsupported";
+  // Cancelling iOS's prompt may resolve, reject or never settle, and none of them is a failure.
+  return openTel(number).catch(() => "placed");
+});

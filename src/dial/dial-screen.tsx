@@ -1,46 +1,42 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useMemo } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useLastCalledId } from "@/calling/calls";
-import { useDirectory } from "@/store/app-store";
+import { useTextScale } from "@/ui/appearance";
 import { Page } from "@/ui/page";
-import { TAB_BAR_HEIGHT } from "@/ui/theme";
-import { CallButton } from "./call-button";
-import { CodeDisplay } from "./code-display";
-import { useDial } from "./dial-store";
-import { useHardwareKeys } from "./key-input";
-import { layOutDial } from "./layout";
-import { Numpad } from "./numpad";
-import { SpokenMatch } from "./spoken-match";
-import { UpperArea } from "./upper-area";
-import { useFreshCode } from "./use-fresh-code";
+import { useHardwareKeys } from "./input/hardware-keys";
+import { useFreshCode } from "./input/use-fresh-code";
+import { layOutDial, PANE_GAP } from "./layout";
+import { CallButton } from "./pad/call-button";
+import { Numpad } from "./pad/numpad";
+import { Readout } from "./readout";
+import { SpokenMatch } from "./results/spoken-match";
 
 export function DialScreen() {
   useFreshCode();
   useHardwareKeys();
-  const { width, height } = useWindowDimensions();
+  const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const layout = layOutDial({
-    width: width - insets.left - insets.right,
-    height: height - insets.top - insets.bottom - TAB_BAR_HEIGHT,
-  });
+  const scale = useTextScale();
+  const width = window.width - insets.left - insets.right;
+  const height = window.height - insets.top - insets.bottom;
+  const layout = useMemo(() => layOutDial({ width, height }, scale), [width, height, scale]);
 
-  const isEmpty = useDirectory((directory) => directory.entries.size === 0);
-  const hasLastCall = useLastCalledId() !== null;
-  const wantsDisplayRoom = layout.isTight && (isEmpty || hasLastCall);
-  const lendsDisplayRoom = useDial((dial) => wantsDisplayRoom && dial.code === "");
-
-  const column = (
-    <View style={[styles.column, { width: layout.width }]}>
+  const numpad = <Numpad keySize={layout.key} />;
+  return (
+    <Page isFullWidth>
       <SpokenMatch />
-      <UpperArea layout={layout} />
-      {!lendsDisplayRoom && <CodeDisplay width={layout.width} />}
-      <Numpad keyHeight={layout.keyHeight} />
-      <CallButton width={layout.width} />
-    </View>
+      <View style={styles.panes}>
+        <View style={{ width: layout.width }}>
+          <Readout layout={layout} />
+          {!layout.hasTwoPanes && numpad}
+          <CallButton layout={layout} />
+        </View>
+        {layout.hasTwoPanes && numpad}
+      </View>
+    </Page>
   );
-  return <Page>{layout.scrolls ? <ScrollView>{column}</ScrollView> : column}</Page>;
 }
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 1, flexShrink: 1, alignSelf: "center" },
+  panes: { flex: 1, flexDirection: "row", justifyContent: "center", gap: PANE_GAP },
 });

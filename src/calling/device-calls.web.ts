@@ -1,0 +1,4 @@
+import { promptedCalls } from "./call-service";
+import { openTel } from "./open-tel";
+
+export const deviceCalls = promptedCalls(openTel);

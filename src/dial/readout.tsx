@@ -1,0 +1,75 @@
+import { memo, useMemo, useState } from "react";
+import { ScrollView, View } from "react-native";
+import { CallMessage } from "@/calling/call-message";
+import { useCallProblem } from "@/calling/calls";
+import { useDirectory } from "@/store/app-store";
+import { CapTextScale, themedStyles } from "@/ui/appearance";
+import { clamp } from "@/ui/fit";
+import { Pane } from "@/ui/pane";
+import { PINNED_SCALE } from "@/ui/theme";
+import { useDial } from "./input/dial-store";
+import type { DialLayout } from "./layout";
+import { CodeDisplay } from "./pad/code-display";
+import { CodeList } from "./results/code-list";
+import { EmptyDial } from "./results/empty-dial";
+import { Matches } from "./results/matches";
+import { measureRows } from "./results/metrics";
+
+// A call's message leaves this much, for the last call's name and the start of its first note.
+const LEAST_RESULTS = 36;
+const ROOM_FOR_STACKED_MESSAGE = 260;
+
+interface ReadoutProps {
+  layout: DialLayout;
+}
+
+/** Everything that answers the keys: the results, a call's message and the code display. */
+export const Readout = memo(function Readout({ layout }: ReadoutProps) {
+  const styles = useStyles();
+
+  const metrics = useMemo(() => measureRows(layout), [layout]);
+  const hasCode = useDial((dial) => dial.code !== "");
+  const isEmpty = useDirectory((directory) => directory.entries.size === 0);
+  const problem = useCallProblem();
+  const [messageHeight, setMessageHeight] = useState(0);
+
+  // With no code to show, the display lends its room where results have none to spare.
+  const wouldLend = layout.isTight && (isEmpty || problem !== null);
+  const isLent = wouldLend && !hasCode;
+  const height = metrics.height - (problem ? messageHeight : 0);
+  const AtRest = isEmpty ? EmptyDial : CodeList;
+  const messageScale = clamp(layout.resultsHeight / ROOM_FOR_STACKED_MESSAGE, 1, PINNED_SCALE);
+  return (
+    <>
+      <View style={[styles.fill, isLent && styles.lent]}>
+        <View style={styles.results}>
+          <Pane isShown={!hasCode}>
+            <AtRest metrics={metrics} height={height + (wouldLend ? layout.codeHeight : 0)} />
+          </Pane>
+          <Pane isShown={hasCode}>
+            <Matches metrics={metrics} height={height} />
+          </Pane>
+        </View>
+        {problem && (
+          <ScrollView
+            style={styles.message}
+            onLayout={({ nativeEvent }) => setMessageHeight(nativeEvent.layout.height)}
+          >
+            <CapTextScale at={metrics.isNarrow ? 0.9 : messageScale}>
+              <CallMessage problem={problem} isLow={messageScale === 1 && !metrics.isNarrow} />
+            </CapTextScale>
+          </ScrollView>
+        )}
+      </View>
+      <CodeDisplay width={layout.width} height={isLent ? 0 : layout.codeHeight} />
+    </>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  fill: { flex: 1 },
+  // With no display between them, the message's button, which calls, stays away from the keys.
+  lent: { flexDirection: "column-reverse" },
+  results: { flex: 1, minHeight: LEAST_RESULTS },
+  message: { flexGrow: 0, borderTopColor: colors.hairline, borderTopWidth: 1 },
+}));
