@@ -10,7 +10,12 @@ const TOUR = {
   "a closest match": (app) => app.type("2"),
   "an exact match": (app) => app.type("2"),
   "the last call": (app) => app.id("call-button").click(),
-  "no match": (app) => app.type("7777777"),
+  "a slip": (app) => app.type("13"),
+  "an emergency number": async (app) => {
+    await app.id("key-clear").click();
+    await app.type("911");
+  },
+  "no match": (app) => app.type("7777"),
   "Edit with errors": async (app) => {
     await app.id("create-offer").click();
     await app.fillForm({ phone: "*" });
