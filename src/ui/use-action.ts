@@ -4,7 +4,6 @@ interface Action<Args extends unknown[]> {
   /** Does nothing while an earlier run is still going. */
   run: (...args: Args) => Promise<void>;
   isPending: boolean;
-  hasFailed: boolean;
   /** Why the latest run failed, or null. */
   error: Error | null;
   /** For when the failure has stopped being true. It keeps its identity between renders. */
@@ -34,5 +33,5 @@ export function useAction<Args extends unknown[]>(
     isRunning.current = false;
   }
 
-  return { run, isPending, hasFailed: error !== null, error, clearError };
+  return { run, isPending, error, clearError };
 }
