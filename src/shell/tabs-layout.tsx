@@ -2,9 +2,9 @@ import { Tabs, type BottomTabBarProps } from "expo-router/js-tabs";
 import { useTranslation } from "react-i18next";
 import { Platform, useWindowDimensions, View, type ViewProps } from "react-native";
 import { CapTextScale, themedStyles, useTextScale } from "@/ui/appearance";
-import { emWidth } from "@/ui/fit";
 import { Icon } from "@/ui/icon";
 import { Text } from "@/ui/text";
+import { emWidth } from "@/ui/text-width";
 import { COLUMN_WIDTH, space, TAB_BAR_HEIGHT, typeSize } from "@/ui/theme";
 import { Touchable } from "@/ui/touchable";
 
@@ -36,6 +36,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const showsIcons = (labelWidth + ICON_ROOM) * scale <= tabWidth && scale <= LARGEST_SCALE;
   return (
     <View style={[styles.bar, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
+      <View style={styles.hairline} />
       <View {...ROLES.bar} style={styles.tabs}>
         <CapTextScale at={Math.min(LARGEST_SCALE, tabWidth / labelWidth)}>
           {TABS.map(({ route, name }) => {
@@ -74,6 +75,14 @@ export function TabsLayout() {
 
 const useStyles = themedStyles((colors) => ({
   bar: { alignItems: "center", backgroundColor: colors.page },
+  hairline: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    right: 0,
+    height: 1,
+    backgroundColor: colors.hairline,
+  },
   tabs: { flexDirection: "row", width: "100%", maxWidth: COLUMN_WIDTH, height: TAB_BAR_HEIGHT },
   tab: {
     flex: 1,
