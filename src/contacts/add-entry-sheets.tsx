@@ -12,26 +12,6 @@ interface FlowProps {
   flow: AddEntryFlow;
 }
 
-interface AddButtonsProps extends FlowProps {
-  isSideBySide?: boolean;
-}
-
-export function AddButtons({ flow, isSideBySide }: AddButtonsProps) {
-  const { t } = useTranslation();
-  const style = isSideBySide ? { flex: 1 } : null;
-  return (
-    <>
-      <Button
-        label={t("add.pick")}
-        pending={flow.pick.isPending}
-        onPress={flow.pick.run}
-        style={style}
-      />
-      <Button label={t("add.number")} onPress={flow.addNumber} style={style} />
-    </>
-  );
-}
-
 export function AddEntrySheets({ flow }: FlowProps) {
   const { t } = useTranslation();
   const { step } = flow;
@@ -41,7 +21,8 @@ export function AddEntrySheets({ flow }: FlowProps) {
   if (step === "options") {
     return (
       <Sheet key="options" title={t("add.title")} {...closing}>
-        <AddButtons flow={flow} />
+        <Button label={t("add.pick")} pending={flow.pick.isPending} onPress={flow.pick.run} />
+        <Button label={t("add.number")} onPress={flow.addNumber} />
       </Sheet>
     );
   }

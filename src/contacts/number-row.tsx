@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { rowPadding } from "@/ui/card";
-import { emWidth, SMALLEST_TEXT } from "@/ui/fit";
+import { SMALLEST_TEXT } from "@/ui/fit";
 import { useSheetLineWidth } from "@/ui/sheet";
 import { Text, useTypography } from "@/ui/text";
+import { emWidth } from "@/ui/text-width";
 import { Touchable } from "@/ui/touchable";
 import { describeLabel } from "./number-label";
 import type { ContactNumber } from "./picked-contact";

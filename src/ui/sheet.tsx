@@ -7,7 +7,7 @@ import { Button, ButtonRow, shareRow } from "./button";
 import { Message } from "./message";
 import { SheetFrame } from "./sheet-frame";
 import { Text } from "./text";
-import { COLUMN_WIDTH, PINNED_SCALE, space, typeSize } from "./theme";
+import { COLUMN_WIDTH, PINNED_SCALE, space } from "./theme";
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -40,13 +40,10 @@ export function useSheetLineWidth(): number {
   return Math.min(useWindowDimensions().width - left - right, COLUMN_WIDTH) - 4 * space.lg - 2;
 }
 
-const LONG_WORD_EMS = 7;
-
 /** Open for as long as it is mounted. The buttons stay put while the body scrolls. */
 export function Sheet({ title, error, footnote, pendingLabel, children, ...props }: SheetProps) {
   const { t } = useTranslation();
   const isRoomy = useIsRoomy();
-  const lineWidth = useSheetLineWidth();
 
   function onClose(): void {
     if (!pendingLabel) props.onClose();
@@ -78,7 +75,7 @@ export function Sheet({ title, error, footnote, pendingLabel, children, ...props
         contentContainerStyle={styles.content}
       >
         {!isRoomy && heading}
-        <CapTextScale at={lineWidth / (LONG_WORD_EMS * typeSize.body)}>{children}</CapTextScale>
+        {children}
       </ScrollView>
       <View style={styles.pinned}>
         <CapTextScale at={isRoomy ? PINNED_SCALE : 1}>
