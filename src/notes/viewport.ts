@@ -1,5 +1,5 @@
 import { createContext, useCallback, useEffect, useRef, useState, type RefObject } from "react";
-import type { FlatList, NativeScrollEvent, NativeSyntheticEvent, View } from "react-native";
+import type { FlatList, View } from "react-native";
 import { space } from "@/ui/theme";
 
 /**
@@ -24,10 +24,11 @@ function distanceToShow(box: DOMRect, frame: DOMRect, share: number): number {
   return Math.min(toBottom, Math.max(toTop, toCentre));
 }
 
+/** `frame` is the view around `list`, and `contentTop` the first view that scrolls inside it. */
 export function useViewport<Item>() {
   const frame = useRef<View>(null);
   const list = useRef<FlatList<Item>>(null);
-  const offset = useRef(0);
+  const contentTop = useRef<View>(null);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [room, setRoom] = useState(Infinity);
   useEffect(() => () => clearTimeout(timer.current), []);
@@ -35,18 +36,14 @@ export function useViewport<Item>() {
   const reveal = useCallback<Reveal>((view, share = 0) => {
     clearTimeout(timer.current);
     timer.current = setTimeout(() => {
-      if (!view.current || !frame.current) return;
-      const box = view.current.getBoundingClientRect();
-      const distance = distanceToShow(box, frame.current.getBoundingClientRect(), share);
-      if (distance === 0) return;
-      offset.current += distance;
-      list.current?.scrollToOffset({ offset: offset.current, animated: false });
+      if (!view.current || !frame.current || !contentTop.current) return;
+      const shown = frame.current.getBoundingClientRect();
+      const distance = distanceToShow(view.current.getBoundingClientRect(), shown, share);
+      // Measured along with the rest, since scroll events arrive late.
+      const offset = shown.top - contentTop.current.getBoundingClientRect().top + distance;
+      if (distance !== 0) list.current?.scrollToOffset({ offset, animated: false });
     }, SETTLE_MS);
   }, []);
 
-  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    offset.current = nativeEvent.contentOffset.y;
-  }
-
-  return { frame, list, room, setRoom, reveal, onScroll };
+  return { frame, list, contentTop, room, setRoom, reveal };
 }

@@ -1,14 +1,13 @@
 import { useCallback, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from "react-native";
-import type { Note, SpeedDial } from "@/model/records";
+import type { SpeedDial } from "@/model/records";
 import { RevealContext, RoomContext, useViewport } from "@/notes/viewport";
-import { notesHitBy } from "@/search/reasons";
 import { appStore, useNotes } from "@/store/app-store";
 import { draftsOf } from "@/store/directory";
 import { SectionTitle, Text } from "@/ui/text";
 import { space } from "@/ui/theme";
-import { linesOf, NEAR, outOfReach, type Line, type Sought } from "./lines";
+import { arrive, linesOf, NEAR, type Line } from "./lines";
 import { NoteRow } from "./note-row";
 
 interface NoteListProps {
@@ -20,13 +19,6 @@ interface NoteListProps {
   header: ReactElement;
 }
 
-function findSought(entry: SpeedDial, notes: readonly Note[], query: string): Sought {
-  const hits = notesHitBy(entry, notes, query);
-  if (hits.length > 0) return { heading: "found", ids: hits.map((note) => note.id) };
-  const drafts = draftsOf(appStore.state.getState(), entry.id);
-  return { heading: "leftOff", ids: drafts.map((draft) => draft.id) };
-}
-
 function keyOf(line: Line): string {
   return typeof line === "string" ? line : line.id;
 }
@@ -34,13 +26,15 @@ function keyOf(line: Line): string {
 /** An entry's notes under `header`, which scrolls with them. */
 export function NoteList({ entry, query, width, header }: NoteListProps) {
   const { t } = useTranslation();
-  const { frame, list, room, setRoom, reveal, onScroll } = useViewport<Line>();
+  const { frame, list, contentTop, room, setRoom, reveal } = useViewport<Line>();
   const notes = useNotes(entry.id);
   // Settled on arrival, so that no note changes place while it is being read or edited.
-  const [sought] = useState(() => findSought(entry, notes, query));
-  const [lifted] = useState(() => outOfReach(notes, sought));
-  const lines = useMemo(() => linesOf(notes, lifted), [notes, lifted]);
-  const firstHit = sought.heading === "found" ? sought.ids[0] : undefined;
+  const [arrival] = useState(() =>
+    arrive(entry, { notes, query, drafts: draftsOf(appStore.state.getState(), entry.id) }),
+  );
+  const lines = useMemo(() => linesOf(notes, arrival), [notes, arrival]);
+  // Once the notes have changed, a hit that is drawn again must not pull the list back to itself.
+  const firstHit = notes === arrival.notes ? arrival.firstHit : undefined;
 
   const renderLine = useCallback(
     ({ item }: ListRenderItemInfo<Line>) =>
@@ -49,14 +43,9 @@ export function NoteList({ entry, query, width, header }: NoteListProps) {
           <SectionTitle>{t(`notes.${item}`)}</SectionTitle>
         </View>
       ) : (
-        <NoteRow
-          note={item}
-          width={width}
-          query={firstHit ? query : ""}
-          isFirstHit={item.id === firstHit}
-        />
+        <NoteRow note={item} width={width} query={arrival.query} isFirstHit={item === firstHit} />
       ),
-    [t, width, query, firstHit],
+    [t, width, arrival, firstHit],
   );
 
   return (
@@ -72,18 +61,17 @@ export function NoteList({ entry, query, width, header }: NoteListProps) {
             data={lines}
             keyExtractor={keyOf}
             renderItem={renderLine}
-            ListHeaderComponent={header}
+            ListHeaderComponent={<View ref={contentTop}>{header}</View>}
             ListEmptyComponent={
               <Text size="label" tone="muted" style={styles.heading}>
                 {t("notes.none")}
               </Text>
             }
-            initialNumToRender={NEAR + lifted.ids.length + lines.length - notes.length}
+            initialNumToRender={NEAR + arrival.lifted.length + lines.length - notes.length}
             windowSize={5}
             // Android would detach a focused field that scrolls out of view.
             removeClippedSubviews={false}
             keyboardShouldPersistTaps="handled"
-            onScroll={onScroll}
             contentContainerStyle={styles.content}
           />
         </RoomContext>
