@@ -4,9 +4,9 @@ import type { Translated } from "@/i18n/strings";
 export const notes: Translated<typeof english> = {
   detail: {
     picked: "Contacto elegido",
-    typed: "Número escrito a mano",
+    typed: "Número escrito",
     addAnother: "Añadir otro",
-    deleteTitle: "¿Eliminar a {{name}}?",
+    deleteTitle: "¿Eliminar la entrada «{{name}}»?",
     deleteCode: "El código {{code}} quedará libre.",
     deleteNotes_one: "También se eliminará {{count}} nota.",
     deleteNotes_many: "También se eliminarán sus {{count}} de notas.",
@@ -14,7 +14,7 @@ export const notes: Translated<typeof english> = {
     deleteDrafts_one: "Se perderá {{count}} borrador.",
     deleteDrafts_many: "Se perderán {{count}} de borradores.",
     deleteDrafts_other: "Se perderán {{count}} borradores.",
-    deleteIsFinal: "No se puede deshacer.",
+    deleteIsFinal: "Esta acción no se puede deshacer.",
   },
   notes: {
     title: "Notas",
@@ -27,7 +27,7 @@ export const notes: Translated<typeof english> = {
     addShort: "Añadir",
     added: "Nota añadida",
     pin: "Fijar nota",
-    unpin: "Dejar de fijar la nota",
+    unpin: "Desfijar nota",
     pinFailed: "No se pudo guardar el cambio en este dispositivo.",
     edit: "Editar nota",
     edited: "{{date}} · editada",

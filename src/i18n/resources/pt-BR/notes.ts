@@ -5,7 +5,7 @@ export const notes: Translated<typeof english> = {
   detail: {
     picked: "Contato escolhido",
     typed: "Número digitado",
-    addAnother: "Adicionar outra",
+    addAnother: "Adicionar outro",
     deleteTitle: "Excluir {{name}}?",
     deleteCode: "O código {{code}} ficará livre.",
     deleteNotes_one: "{{count}} nota também será excluída.",
@@ -14,7 +14,7 @@ export const notes: Translated<typeof english> = {
     deleteDrafts_one: "{{count}} rascunho será perdido.",
     deleteDrafts_many: "{{count}} de rascunhos serão perdidos.",
     deleteDrafts_other: "{{count}} rascunhos serão perdidos.",
-    deleteIsFinal: "Não é possível desfazer.",
+    deleteIsFinal: "Esta ação não pode ser desfeita.",
   },
   notes: {
     title: "Notas",
@@ -36,8 +36,8 @@ export const notes: Translated<typeof english> = {
     unfold: "Mostrar tudo",
     fold: "Mostrar menos",
     draft: "Rascunho",
-    newDraft: "Rascunho, falta adicionar",
-    editDraft: "Rascunho, falta salvar",
+    newDraft: "Rascunho, não adicionado",
+    editDraft: "Rascunho, ainda não salvo",
     draftFailed: "Não foi possível guardar este rascunho, e ele será perdido se o app fechar.",
     discardBody: "A nota ficará como estava antes da edição.",
   },
