@@ -8,12 +8,11 @@ import { LeaveScreen } from "@/entries/leave-screen";
 import { NoteComposer } from "@/notes/editor/note-composer";
 import { NoteList } from "@/notes/list/note-list";
 import { useEntry } from "@/store/app-store";
-import { CapTextScale } from "@/ui/appearance";
 import { Button } from "@/ui/button";
 import { Page } from "@/ui/page";
-import { COLUMN_WIDTH, space, typeSize } from "@/ui/theme";
+import { COLUMN_WIDTH, space } from "@/ui/theme";
 import { DetailHeader } from "./detail-header";
-import { EntrySummary, WORD_EMS } from "./entry-summary";
+import { EntrySummary } from "./entry-summary";
 
 type DetailParams = Record<"id", string> & Partial<Record<"focus" | "query" | "added", string>>;
 
@@ -52,9 +51,7 @@ export function DetailScreen() {
         keyboardVerticalOffset={insets.top}
         style={[styles.body, { marginBottom: insets.bottom }]}
       >
-        <CapTextScale at={width / (WORD_EMS * typeSize.body)}>
-          <NoteList key={id} entry={entry} query={query} width={width} header={top} />
-        </CapTextScale>
+        <NoteList key={id} entry={entry} query={query} width={width} header={top} />
       </KeyboardAvoidingView>
     </Page>
   );

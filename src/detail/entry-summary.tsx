@@ -7,8 +7,8 @@ import { Text } from "@/ui/text";
 import { emWidth } from "@/ui/text-width";
 import { radius, space, typeSize } from "@/ui/theme";
 
-/** The width of a word of fourteen letters. Text stops growing where one would break. */
-export const WORD_EMS = 8;
+// The name starts larger than other text, so it stops growing sooner: where 14 letters fill a line.
+const NAME_EMS = 8;
 
 interface EntrySummaryProps {
   entry: SpeedDial;
@@ -18,9 +18,9 @@ interface EntrySummaryProps {
 export function EntrySummary({ entry, width }: EntrySummaryProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const scale = Math.min(useTextScale(), width / (WORD_EMS * typeSize.title));
+  const scale = Math.min(useTextScale(), width / (NAME_EMS * typeSize.title));
   // The name goes under the code when it would have less room than this beside it.
-  const nameWidth = Math.min(emWidth(entry.name), WORD_EMS) * typeSize.title * scale;
+  const nameWidth = Math.min(emWidth(entry.name), NAME_EMS) * typeSize.title * scale;
   const source = t(entry.sourceContactId ? "detail.picked" : "detail.typed");
   const facts = [entry.jobTitle, entry.company, source].filter((fact) => fact !== null);
   return (
