@@ -1,8 +1,9 @@
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
-import { AppState } from "react-native";
 import { drafts } from "@/notes/draft/use-draft";
 import { loadDirectory } from "@/shell/startup";
-import { phone } from "./phone";
+import { appStore } from "@/store/app-store";
+import { later, phone } from "./phone";
+import { changeAppState, dialed } from "./telephony";
 import { ANA, call, launchWith, tap, tapId, tapText, wait } from "./user";
 
 const GATE = { text: "Gate 4821", createdAt: "2027-01-05T09:30:00.000Z", isPinned: false };
@@ -11,11 +12,7 @@ beforeEach(() => launchWith([{ ...ANA, notes: [GATE] }]));
 
 /** No timer fires from here on, as in an app that the phone has suspended. */
 function goToBackground() {
-  return act(async () => {
-    for (const [event, listener] of AppState.addEventListener.mock.calls) {
-      if (event === "change") listener("background");
-    }
-  });
+  return act(async () => changeAppState("background"));
 }
 
 /** Forgets everything but the database, and opens Ana from List. */
@@ -55,13 +52,28 @@ test("a note and an edit that are half typed outlast the app, and saving ends th
 });
 
 test("a note begun during a call is there after the phone ends the app", async () => {
+  phone.callAnswer = later();
   await call("22");
-  expect([...phone.placed, ...phone.opened]).toEqual([expect.stringContaining("+12025550143")]);
+  expect(dialed()).toEqual(["+12025550143"]);
   await goToBackground();
+  act(() => changeAppState("active"));
   await tapText("Add note");
   typeInto("note-field", "Order 77");
   await goToBackground();
 
   expect(await relaunchOnAna()).toEqual({ isMarked: true });
+  expect(screen.getByTestId("note-field")).toHaveDisplayValue("Order 77");
+});
+
+test("a draft that could not be stored says why, and is stored when the app is left", async () => {
+  await relaunchOnAna();
+  jest.spyOn(appStore, "write").mockRejectedValueOnce(new Error("database or disk is full"));
+  typeInto("note-field", "Order 77");
+  await wait();
+  expect(screen.getByText(/Couldn't store this draft.*storage is full/)).toBeVisible();
+  await goToBackground();
+  expect(screen.queryByText(/Couldn't store/)).toBeNull();
+
+  await relaunchOnAna();
   expect(screen.getByTestId("note-field")).toHaveDisplayValue("Order 77");
 });
