@@ -4,8 +4,8 @@ import { expect, test } from "./fixtures.mts";
 test("a six-digit code keeps the names in line", async ({ app }) => {
   await app.startWith([person("1", "Short"), person("888888", "Long")]);
   await app.tab("list");
-  const { x } = await app.text("Long").boundingBox();
-  expect((await app.text("Short").boundingBox()).x).toBe(x);
+  const { x } = await app.id("entry-888888").getByText("Long").boundingBox();
+  expect((await app.id("entry-1").getByText("Short").boundingBox()).x).toBe(x);
 });
 
 test("a list that is read in pieces is searched to its end", async ({ app }) => {
@@ -16,6 +16,25 @@ test("a list that is read in pieces is searched to its end", async ({ app }) => 
   await app.id("search-field").fill("федор");
   await expect(app.id(/^entry-/)).toHaveText([/Фёдор/]);
   await expect(app.text("Searching…")).toHaveCount(0);
+});
+
+test("rows that change their height in a search do not make List draw every hit", async ({
+  app,
+  page,
+}) => {
+  const people = Array.from({ length: 300 }, (_, at) =>
+    person(String(at), ["Gus", "Ana", "Gail", "Bob", "Gates"][(at * at + (at >> 2)) % 5], {
+      notes: ["Gate ".repeat(1 + (at % 3) * 9)],
+    }),
+  );
+  await app.startWith(people);
+  await app.tab("list");
+  await expect(app.id("entry-15")).toBeAttached();
+  for (const letter of "gate") {
+    await app.id("search-field").press(letter);
+    await page.waitForTimeout(1000);
+    expect(await app.id(/^entry-/).count()).toBeLessThan(40);
+  }
 });
 
 test.describe("with a list", () => {
@@ -74,6 +93,7 @@ test.describe("with a list", () => {
   }) => {
     await app.openEntry("22");
     await app.id("delete-entry").click();
+    await expect(app.sheet()).toContainText(/code 22/i);
     await app.failSql("COMMIT");
     await app.id("confirm").click();
     await expect(app.sheet()).toContainText("Nothing was changed");
@@ -97,6 +117,15 @@ test.describe("with a list", () => {
     await app.id("entry-31").click();
     await expect(app.button("Delete")).toHaveCount(0);
     await expect(app.id("search-field")).toBeVisible();
+  });
+
+  test("a swiped row is back in place after a visit to Dial", async ({ app }) => {
+    await app.tab("list");
+    await app.swipeLeft("entry-31");
+    await expect(app.button("Delete")).toBeVisible();
+    await app.tab("dial");
+    await app.tab("list");
+    await expect.poll(async () => (await app.id("entry-31").boundingBox()).x).toBe(0);
   });
 
   test("no link calls or changes anything, and a wrong one leads back to Dial", async ({ app }) => {

@@ -5,19 +5,18 @@ import { openEntry } from "@/entries/open-entry";
 import type { Note, SpeedDial } from "@/model/records";
 import { DraftMark } from "@/notes/draft-mark";
 import type { Term } from "@/search/query";
-import { CapTextScale } from "@/ui/appearance";
 import { MarkedText } from "@/ui/marked-text";
 import { space } from "@/ui/theme";
 import { Touchable } from "@/ui/touchable";
 import { passagesFor } from "./passages";
 import { SwipeToDelete } from "./swipe-to-delete";
-import type { RowLayout } from "./use-row-layout";
 
-interface EntryRowProps extends RowLayout {
+interface EntryRowProps {
   entry: SpeedDial;
   notes: readonly Note[];
   query: string;
   terms: Term[];
+  codeWidth: number | null;
   isSwiped: boolean;
   onSwipe: (entryId: string | null) => void;
   onDelete: (entry: SpeedDial) => void;
@@ -29,7 +28,6 @@ export const EntryRow = memo(function EntryRow({
   query,
   terms,
   codeWidth,
-  scale,
   isSwiped,
   onSwipe,
   onDelete,
@@ -51,29 +49,27 @@ export const EntryRow = memo(function EntryRow({
         onAccessibilityAction={() => onDelete(entry)}
         style={[styles.row, codeWidth !== null && styles.columns]}
       >
-        <CapTextScale at={scale}>
-          <MarkedText
-            {...code}
-            digits
-            weight="medium"
-            style={[styles.code, { minWidth: codeWidth }]}
-          />
-          <View style={styles.words}>
-            <MarkedText {...name} style={styles.line} />
-            <MarkedText {...phone} digits size="label" tone="muted" />
-            {others.map((passage, position) => (
-              <MarkedText
-                key={position}
-                {...passage}
-                size="label"
-                tone="muted"
-                numberOfLines={2}
-                style={styles.line}
-              />
-            ))}
-            <DraftMark entryId={entry.id} />
-          </View>
-        </CapTextScale>
+        <MarkedText
+          {...code}
+          digits
+          weight="medium"
+          style={[styles.code, { minWidth: codeWidth }]}
+        />
+        <View style={styles.words}>
+          <MarkedText {...name} style={styles.line} />
+          <MarkedText {...phone} digits size="label" tone="muted" />
+          {others.map((passage, position) => (
+            <MarkedText
+              key={position}
+              {...passage}
+              size="label"
+              tone="muted"
+              numberOfLines={2}
+              style={styles.line}
+            />
+          ))}
+          <DraftMark entryId={entry.id} />
+        </View>
       </Touchable>
     </SwipeToDelete>
   );

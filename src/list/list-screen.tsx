@@ -1,4 +1,5 @@
-import { useRef, useState } from "react";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, useWindowDimensions, type ListRenderItemInfo } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -8,16 +9,17 @@ import { useAddEntry } from "@/contacts/use-add-entry";
 import { DeleteEntrySheet } from "@/entries/delete-entry-sheet";
 import type { SpeedDial } from "@/model/records";
 import { notesOf } from "@/store/directory";
+import { CapTextScale } from "@/ui/appearance";
 import { Button } from "@/ui/button";
+import { ListCell } from "@/ui/list-cell";
 import { Message } from "@/ui/message";
 import { Header, Page } from "@/ui/page";
-import { space } from "@/ui/theme";
+import { PINNED_SCALE, space } from "@/ui/theme";
 import { EntryRow } from "./entry-row";
 import { SearchField } from "./search-field";
+import { useCodeWidth } from "./use-code-width";
 import { useFoundEntries, useListedDirectory } from "./use-found-entries";
 import { useQuery } from "./use-query";
-import { useRowLayout } from "./use-row-layout";
-import { useTopRowsFirst } from "./use-top-rows-first";
 
 const LOWEST_ROW = 68;
 
@@ -36,9 +38,11 @@ export function ListScreen() {
   const [doomed, setDoomed] = useState<SpeedDial | null>(null);
   const found = useFoundEntries(directory, query);
   const rowsInView = Math.ceil(useWindowDimensions().height / LOWEST_ROW);
-  const resultsAt = useTopRowsFirst(found, rowsInView);
-  const layout = useRowLayout(directory.index);
+  const codeWidth = useCodeWidth(directory.index);
   const addFlow = useAddEntry();
+
+  // No row is still swiped open when the user comes back.
+  useFocusEffect(useCallback(() => () => setSwipedId(null), []));
 
   function changeQuery(text: string): void {
     setQuery(text);
@@ -51,16 +55,14 @@ export function ListScreen() {
     setSwipedId(null);
   }
 
-  function renderRow({ item, index }: ListRenderItemInfo<SpeedDial>) {
-    const results = resultsAt(index);
-    const entry = results.entries[index] ?? item;
+  function renderRow({ item: entry }: ListRenderItemInfo<SpeedDial>) {
     return (
       <EntryRow
         entry={entry}
         notes={notesOf(directory, entry.id)}
-        query={results.query}
-        terms={results.terms}
-        {...layout}
+        query={query}
+        terms={found.terms}
+        codeWidth={codeWidth}
         isSwiped={entry.id === swipedId}
         onSwipe={setSwipedId}
         onDelete={setDoomed}
@@ -89,11 +91,14 @@ export function ListScreen() {
       {/* It measures from its parent, which starts below the status bar. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
         <Header title={t("tabs.list")} action={addButton} />
-        <SearchField query={query} onChange={changeQuery} />
+        <CapTextScale at={PINNED_SCALE}>
+          <SearchField query={query} onChange={changeQuery} />
+        </CapTextScale>
         <FlatList
           ref={list}
           data={found.entries}
           keyExtractor={placeOf}
+          CellRendererComponent={ListCell}
           initialNumToRender={rowsInView}
           windowSize={3}
           keyboardShouldPersistTaps="handled"

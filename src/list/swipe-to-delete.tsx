@@ -19,7 +19,11 @@ interface SwipeToDeleteProps extends PropsWithChildren {
   onDelete(): void;
 }
 
-/** Slides its row left to reveal Delete, which exists only while it can be seen. */
+/**
+ * Slides its row left to reveal Delete, which exists only while it can be seen. Gesture-handler's
+ * swipeable row keeps its open state to itself, where this row is refilled with other entries and
+ * must follow a prop. Its extra views and gestures also make List a third slower to open.
+ */
 export function SwipeToDelete({ isOpen, onOpenChange, onDelete, children }: SwipeToDeleteProps) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -7,8 +7,7 @@ import { createSearch, type Search } from "@/search/search";
 import { appStore } from "@/store/app-store";
 import type { Directory } from "@/store/directory";
 
-export interface Results {
-  query: string;
+interface Results {
   terms: Term[];
   entries: readonly SpeedDial[];
   /** False while a long list is still being read, and more may be found. */
@@ -54,9 +53,9 @@ export function useFoundEntries(directory: Directory, query: string): Results {
   const prepared = usePreparation(search, terms.length > 0);
   return useMemo(() => {
     const all = inListOrder(directory.index);
-    if (terms.length === 0) return { query, terms, entries: all, isComplete: true };
+    if (terms.length === 0) return { terms, entries: all, isComplete: true };
     const { places, isComplete } = prepared.find(terms);
     const entries = places.map((place) => all[place]).filter((entry) => entry !== undefined);
-    return { query, terms, entries, isComplete };
-  }, [directory, prepared, query, terms]);
+    return { terms, entries, isComplete };
+  }, [directory, prepared, terms]);
 }
