@@ -1,6 +1,6 @@
 import { useRef, useState, type ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
-import { View, type TextInput, type TextInputProps } from "react-native";
+import { useWindowDimensions, View, type TextInput, type TextInputProps } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AddEntrySheets } from "@/contacts/add-entry-sheets";
@@ -24,6 +24,7 @@ import {
 } from "./form";
 import { PhoneField } from "./phone-field";
 import { useEntryForm } from "./use-entry-form";
+import { useReveal } from "./use-reveal";
 
 const INPUTS: Record<FieldName, TextInputProps> = {
   code: { testID: "field-code", inputMode: "numeric" },
@@ -33,13 +34,18 @@ const INPUTS: Record<FieldName, TextInputProps> = {
   company: { testID: "field-company", autoCapitalize: "words" },
 };
 
-// The buttons that ride on the keyboard, and a field's error above them.
-const KEYBOARD_CLEARANCE = 120;
+// Kept clear between the keyboard and a field: the buttons that ride on it and, unless that would
+// push the field out of a low window, the field's error with its offer.
+const FOOTER_HEIGHT = 72;
+const REMARK_HEIGHT = 96;
+const LOW_WINDOW = 560;
 
 export function EntryForm(source: FormSource) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const { reveal, scrollProps } = useReveal();
   const inputs = useRef(new Map<FieldName, TextInput | null>());
 
   function focusField(field: FieldName): void {
@@ -76,6 +82,7 @@ export function EntryForm(source: FormSource) {
         key={field}
         {...props}
         form={form}
+        onRemark={reveal}
         onKeepExtension={() => setForm(withExtensionAsNote)}
       />
     );
@@ -85,7 +92,8 @@ export function EntryForm(source: FormSource) {
     <Page>
       <Header title={t(form.entryId ? "edit.title" : "edit.newTitle")} onBack={cancel} />
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
+        {...scrollProps}
+        bottomOffset={FOOTER_HEIGHT + (height < LOW_WINDOW ? 0 : REMARK_HEIGHT)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={pageContent}
       >

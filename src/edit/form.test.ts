@@ -6,6 +6,7 @@ import {
   extensionToSave,
   firstEmptyField,
   hasChanges,
+  lengthDoubt,
   openForm,
   shownFaults,
   typedExtension,
@@ -98,4 +99,9 @@ test("a typed extension blocks saving until it is kept as a note, which is a cha
     "12",
     true,
   ]);
+});
+
+test("a number looks too long only when it fits none of the phone's regions", () => {
+  const form = withValue(open(), "phone", "020 7946 0958");
+  expect([lengthDoubt(form, ["US"]), lengthDoubt(form, ["US", "GB"])]).toEqual(["tooLong", null]);
 });

@@ -94,9 +94,12 @@ export function extensionToSave({ split, values }: Form): string | null {
   return phone.ok && isSameNumber(phone.value, split.phone, null) ? split.extension : null;
 }
 
-export function lengthDoubt({ values }: Form, region: string | null): LengthDoubt | null {
+/** A phone may have two regions, its language's and its network's. Fitting one is enough. */
+export function lengthDoubt({ values }: Form, regions: string[]): LengthDoubt | null {
   const phone = checkPhone(values.phone);
-  return phone.ok ? doubtLength(phone.value, region) : null;
+  if (!phone.ok) return null;
+  const fitsOne = regions.some((region) => doubtLength(phone.value, region) === null);
+  return fitsOne ? null : doubtLength(phone.value, regions[0]);
 }
 
 /** A picked contact counts, since leaving would lose the pick. */

@@ -1,7 +1,7 @@
-import { useLocales } from "expo-localization";
 import { useState, type ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type LayoutChangeEvent, type LayoutRectangle } from "react-native";
+import { deviceRegions } from "@/calling/device-regions";
 import { Button } from "@/ui/button";
 import { Field } from "@/ui/field";
 import { wrapText } from "@/ui/fit";
@@ -13,6 +13,8 @@ import { extensionToSave, lengthDoubt, typedExtension, type Form } from "./form"
 interface PhoneFieldProps extends ComponentProps<typeof Field> {
   form: Form;
   onKeepExtension: () => void;
+  /** Called when something is said below the box, where it may be out of view. */
+  onRemark: (layout: LayoutRectangle) => void;
 }
 
 const MOST_LINES = 4;
@@ -21,9 +23,9 @@ const MOST_MEASURED = 200;
 const FRAME = 2 * (space.md + 1);
 
 /** The phone's field, with what Edit has to say about the number. */
-export function PhoneField({ form, onKeepExtension, ...field }: PhoneFieldProps) {
+export function PhoneField({ form, onKeepExtension, onRemark, ...field }: PhoneFieldProps) {
   const { t } = useTranslation();
-  const [{ regionCode }] = useLocales();
+  const [regions] = useState(deviceRegions);
   const { fontSize, lineHeight } = useTypography({});
   const [width, setWidth] = useState(Infinity);
   const lines = form.values.phone
@@ -34,12 +36,15 @@ export function PhoneField({ form, onKeepExtension, ...field }: PhoneFieldProps)
 
   const offered = typedExtension(form);
   const extension = extensionToSave(form);
-  const doubt = lengthDoubt(form, regionCode);
+  const doubt = lengthDoubt(form, regions);
+
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width > FRAME) setWidth(layout.width);
+    if (field.error || doubt || extension) onRemark(layout);
+  }
+
   return (
-    <View
-      style={styles.field}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || Infinity)}
-    >
+    <View style={styles.field} onLayout={measure}>
       {/* A one-line box would join two pasted numbers into one that dials neither. */}
       <Field
         {...field}

@@ -25,7 +25,7 @@ const EXTENSION = new RegExp(
 );
 
 /** Spells digits, spaces and punctuation as ASCII. It removes nothing that could be dialed. */
-export function toPlainDialText(input: string): string {
+function toPlainDialText(input: string): string {
   return toLatinDigits(dropInvisible(input))
     .replace(FULL_WIDTH, (character) => character.normalize("NFKC"))
     .replace(/\s/g, " ")

@@ -12,7 +12,7 @@ export const entries: Translated<typeof english> = {
   },
   faults: {
     codeRequired: "Saisissez un code",
-    codeNotDigits: "Un code ne contient que des chiffres",
+    codeNotDigits: "Un code ne peut contenir que des chiffres",
     codeTooLong: "Un code compte au plus {{limit}} chiffres",
     codeTaken: "Le code {{code}} est utilisé par {{name}}",
     nameRequired: "Saisissez un nom",
@@ -45,6 +45,6 @@ export const entries: Translated<typeof english> = {
     discardTitle: "Abandonner les modifications ?",
     discardBody: "Votre saisie n’a pas été enregistrée.",
     discard: "Abandonner",
-    keepEditing: "Continuer",
+    keepEditing: "Continuer à modifier",
   },
 };

@@ -39,7 +39,7 @@ export const entries: Translated<typeof english> = {
     noNumber: "Este contato não tem telefone. Digite um abaixo.",
     tooLong: "Este número parece longo demais. Confira antes de salvar.",
     tooShort: "Este número parece curto demais. Confira antes de salvar.",
-    keepExtension: "Guardar {{extension}} como nota",
+    keepExtension: "Salvar {{extension}} como nota",
     extensionHint: "O resto deste número, {{extension}}, será salvo como nota.",
     extensionNote: "Ramal: {{extension}}",
     discardTitle: "Descartar as alterações?",
