@@ -79,6 +79,6 @@ test("after Retry, the database stays open when the first try's handle is collec
 
   collectOldHandles();
   await tapId("tab-settings");
-  await tapText("Français");
-  expect(screen.getByText("Langue")).toBeOnTheScreen();
+  await tapText("Español");
+  expect(screen.getByText("Idioma")).toBeOnTheScreen();
 });
