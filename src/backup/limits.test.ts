@@ -41,9 +41,9 @@ test("a file may have 500,000 entries, and only the first skipped ones are descr
   expect((await readText(fileText(Array(500_001).fill(0)))).fault).toBe("entries");
 });
 
-test("notes written as bare text do not get around the limit", async () => {
-  const notes = Array(3_000_001).fill("a");
-  expect((await readText(fileText([{ ...fields("1"), notes }]))).fault).toBe("parts");
+test("a file may not have over 1,000,000 notes, however short", async () => {
+  const notes = Array(1_000_001).fill("a");
+  expect((await readText(fileText([{ ...fields("1"), notes }]))).fault).toBe("notes");
 });
 
 test.each([
@@ -56,10 +56,14 @@ test.each([
   expect([brokenLimit, (await choose(bytes)).fault ?? null]).toEqual([limit, limit]);
 });
 
-test("a list over the entry limit is over the size limit too, which export warns of", () => {
-  const smallest = { name: "A", phone: "123", jobTitle: "A", company: "A" };
-  const [one, two] = [[smallest], [smallest, smallest]].map(
-    (people) => writeBackup(directoryOf(people), NOW).bytes.length,
+const SMALLEST = { name: "A", phone: "123", jobTitle: "A", company: "A" };
+
+test.each([
+  ["entries", (count) => Array.from({ length: count }, () => SMALLEST)],
+  ["notes", (count) => [{ notes: Array(count).fill("a") }]],
+])("a list with too many %s is over the size limit too, which export warns of", (limit, listOf) => {
+  const [one, two] = [1, 2].map(
+    (count) => writeBackup(directoryOf(listOf(count)), NOW).bytes.length,
   );
-  expect(isOverSizeLimit((two - one) * LIMITS.entries)).toBe(true);
+  expect(isOverSizeLimit((two - one) * LIMITS[limit])).toBe(true);
 });

@@ -1,5 +1,5 @@
 /** What keeps a file from using up the phone's memory. Export and import both go by these. */
-export const LIMITS = { megabytes: 64, parts: 3_000_000, entries: 500_000 };
+export const LIMITS = { megabytes: 64, parts: 3_000_000, entries: 500_000, notes: 1_000_000 };
 
 export type Limit = keyof typeof LIMITS;
 

@@ -15,7 +15,7 @@ interface WrittenBackup extends BackupFile {
   brokenLimit: Limit | null;
 }
 
-// A written entry takes over 140 bytes, so a list reaches the size limit before the entry limit.
+// Written out, a list reaches the size limit before the limits on entries and notes.
 function limitBrokenBy(json: string, bytes: Uint8Array): Limit | null {
   if (isOverSizeLimit(bytes.length)) return "megabytes";
   return isOverPartLimit(json) ? "parts" : null;

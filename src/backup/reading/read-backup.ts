@@ -22,9 +22,9 @@ export async function readBackup(
   if (!file.ok) return file;
   const unread = file.value.entries;
   if (unread.length > LIMITS.entries) return refuse("entries");
-  // Notes written as bare text have no brackets to be counted by.
+  // A few bytes can make a note, and millions of them would be stored but never load again.
   const noteCount = unread.reduce<number>((sum, entry) => sum + unreadNotesOf(entry).length, 0);
-  if (noteCount > LIMITS.parts) return refuse("parts");
+  if (noteCount > LIMITS.notes) return refuse("notes");
 
   const exportedAt = readDate(file.value.exportedAt) ?? now.toISOString();
   const entries: BackupEntry[] = [];

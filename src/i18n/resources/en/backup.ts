@@ -49,6 +49,7 @@ export const backup = {
     megabytes: "The file is larger than the limit of {{megabytes}} MB.",
     parts: "The file is over the limit of {{parts, number}} items, such as entries and notes.",
     entries: "The file is over the limit of {{entries, number}} entries.",
+    notes: "The file is over the limit of {{notes, number}} notes.",
     empty: "The file is empty.",
     otherKind: "This is another kind of file, perhaps a photo, a contact card or a spreadsheet.",
     otherApp: "The file was not exported by this app.",

@@ -55,6 +55,7 @@ export const backup: Translated<typeof english> = {
     megabytes: "El archivo supera el límite de {{megabytes}} MB.",
     parts: "El archivo supera el límite de {{parts, number}} de elementos, como entradas y notas.",
     entries: "El archivo supera el límite de {{entries, number}} entradas.",
+    notes: "El archivo supera el límite de {{notes, number}} de notas.",
     empty: "El archivo está vacío.",
     otherKind:
       "Es otro tipo de archivo, quizá una foto, una tarjeta de contacto o una hoja de cálculo.",

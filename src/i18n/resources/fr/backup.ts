@@ -57,6 +57,7 @@ export const backup: Translated<typeof english> = {
     parts:
       "Le fichier dépasse la limite de {{parts, number}} d’éléments, tels que fiches et notes.",
     entries: "Le fichier dépasse la limite de {{entries, number}} fiches.",
+    notes: "Le fichier dépasse la limite de {{notes, number}} de notes.",
     empty: "Le fichier est vide.",
     otherKind:
       "C’est un autre type de fichier, peut-être une photo, une carte de contact ou un tableau.",

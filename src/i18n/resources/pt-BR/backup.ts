@@ -57,6 +57,7 @@ export const backup: Translated<typeof english> = {
     megabytes: "O arquivo passa do limite de {{megabytes}} MB.",
     parts: "O arquivo passa do limite de {{parts, number}} de itens, como registros e notas.",
     entries: "O arquivo passa do limite de {{entries, number}} registros.",
+    notes: "O arquivo passa do limite de {{notes, number}} de notas.",
     empty: "O arquivo está vazio.",
     otherKind:
       "Este é outro tipo de arquivo, talvez uma foto, um cartão de contato ou uma planilha.",
