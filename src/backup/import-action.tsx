@@ -32,7 +32,7 @@ function describeOutcome(t: TFunction, outcome: Outcome): string {
   const sentences: string[] = [t("backup.result", { ...outcome })];
   if (skippedNotes > 0) sentences.push(t("backup.resultSkippedNotes", { count: skippedNotes }));
   if (deleted > 0) sentences.push(t("backup.resultDeleted", { count: deleted }));
-  return sentences.join(" ");
+  return sentences.join("\n");
 }
 
 interface ImportActionProps {
