@@ -77,6 +77,9 @@ describe("every region's example numbers", () => {
 test.each([
   ["+44 20 7946 095", null, "tooShort"],
   ["+44 20 7946 09581", null, "tooLong"],
+  ["+55 11 2345 678", null, "tooShort"],
+  ["+420 800 123 4567", null, "tooLong"],
+  ["+57 1800 123456789", null, "tooLong"],
   ["+1 555 0143", null, "tooShort"],
   ["555-0143", "US", null],
   ["121", "GB", null],

@@ -127,10 +127,13 @@ function doubtDigits(digits: string): LengthDoubt | null {
   const number = splitCallingCode(digits);
   if (!number || isValid(number.plan, number.national)) return null;
   const { plan, national } = number;
-  const isOneOff = isValid(plan, national.slice(0, -1)) || isValid(plan, `${national}0`);
+  // A number of the usual length, or just a possible one, may only be newer than the library.
+  if (national.length === plan.usualLength) return null;
+  const hasOneTooMany = isValid(plan, national.slice(0, -1));
+  const lacksOne = isValid(plan, `${national}0`);
+  if (hasOneTooMany !== lacksOne) return lacksOne ? "tooShort" : "tooLong";
   const isPossible = plan.lengths.includes(national.length) && parse(`+${digits}`)?.isPossible();
-  // A number of a possible length may only be newer than the library.
-  if (national.length === plan.usualLength || (isPossible && !isOneOff)) return null;
+  if (isPossible && !lacksOne) return null;
   return national.length > plan.usualLength ? "tooLong" : "tooShort";
 }
 
