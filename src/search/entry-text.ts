@@ -2,7 +2,7 @@ import type { Note, SpeedDial } from "@/model/records";
 import { fold, spellingsOfName } from "./fold";
 import type { Term } from "./query";
 
-/** Positions in list order, ascending. */
+/** Positions in list order. */
 export type Places = readonly number[];
 
 const AFTER_PHONE = "\t";

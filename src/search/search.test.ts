@@ -71,9 +71,15 @@ test.each([
   ["national", "international"],
   ["international", "national"],
 ])("every region's examples, stored in %s form, are found in %s form", (stored, typed) => {
-  const people = EXAMPLES.map((example) => ({ name: example[typed], phone: example[stored] }));
+  const people = EXAMPLES.map((example) => ({
+    name: `${example.region} ${example.type}`,
+    phone: example[stored],
+    query: example[typed],
+  }));
   const search = searchIn(directoryOf(people));
-  expect(people.filter(({ name }) => !search(name).includes(name))).toEqual([]);
+  expect(people.filter(({ name, query }) => !search(query).includes(name))).toEqual([]);
+  const unfinished = people.filter(({ name, query }) => !search(query.slice(0, -2)).includes(name));
+  expect(unfinished.map(({ name }) => name)).toEqual(["AR MOBILE"]);
 });
 
 test("a longer query can find more, and the results stay in list order", () => {
@@ -105,7 +111,7 @@ test("a long list answers before it is all read, and is not read again after a c
   const search = createSearch(directory);
   const terms = parseQuery("СИНИЙ");
   const early = search.find(terms);
-  while (search.prepareMore());
+  while (!search.find(terms).isComplete) search.prepareMore();
   const whole = search.find(terms);
   expect(whole).toEqual({
     places: Array.from({ length: 100 }, (_, at) => at * 3),

@@ -2,14 +2,13 @@ import { findByCode, inListOrder } from "@/model/code-index";
 import type { Note, SpeedDial } from "@/model/records";
 import { notesOf, type Directory } from "@/store/directory";
 import { hasBesidePhone, keepHaving, textOf, type Places } from "./entry-text";
-import { otherFormIn } from "./number-forms";
 import { findOtherForms, indexPhones, type PhoneIndex } from "./phone-index";
 import type { NumberTerm, Term } from "./query";
 import { createSieve } from "./sieve";
 
 interface Found {
   places: Places;
-  /** False while there are entries that the search has not read. They come after these. */
+  /** False while there are entries that the search has not read. */
   isComplete: boolean;
 }
 
@@ -54,32 +53,36 @@ export function createSearch(directory: Pick<Directory, "index" | "notes">): Sea
     return "read";
   }
 
-  function hasAsTyped(place: number, term: Term): boolean {
-    return keepHaving(texts, [place], term).length > 0;
-  }
-
-  function hasOtherwise(place: number, term: Term): boolean {
-    const entry = entries[place];
-    if (!entry || term.kind === "word") return false;
-    const besideCode = term.words.filter((word) => word !== entry.code);
-    return otherFormIn(entry, term) !== null || hasBesidePhone(texts[place] ?? "", besideCode);
-  }
-
   /** Codes and other forms. A longer number can find more of these, so they are never narrowed. */
   function reachedBy(term: NumberTerm): number[] {
     phones ??= indexPhones(entries);
-    const holders = term.words.flatMap((word) => findByCode(directory.index, word) ?? []);
-    return findOtherForms(phones, term).concat(holders.map((entry) => entries.indexOf(entry)));
+    const byCode = term.words.flatMap((code) => {
+      const holder = findByCode(directory.index, code);
+      if (!holder) return [];
+      const place = entries.indexOf(holder);
+      const rest = term.words.filter((word) => word !== code);
+      return hasBesidePhone(texts[place] ?? "", rest) ? place : [];
+    });
+    return findOtherForms(phones, term).concat(byCode);
+  }
+
+  /** The places that have every term, but not every one as it was typed. */
+  function findOtherwise(terms: Term[]): Places {
+    const reached = terms.map((term) => (term.kind === "number" ? reachedBy(term) : []));
+    let places = [...new Set(reached.flat())];
+    if (places.length === 0) return places;
+    const asTyped = terms.map((term) => new Set(keepHaving(texts, places, term)));
+    for (const [at, typed] of asTyped.entries()) {
+      const otherwise = new Set(reached[at]);
+      places = places.filter((place) => otherwise.has(place) || typed.has(place));
+    }
+    return places.filter((place) => asTyped.some((typed) => !typed.has(place)));
   }
 
   function find(terms: Term[]): Found {
     if (texts.length === 0) readPiece();
     const hits = sieve.having(terms);
-    const reached = terms.flatMap((term) => (term.kind === "number" ? reachedBy(term) : []));
-    const more = [...new Set(reached)].filter((place) => {
-      const missing = terms.filter((term) => !hasAsTyped(place, term));
-      return missing.length > 0 && missing.every((term) => hasOtherwise(place, term));
-    });
+    const more = findOtherwise(terms);
     const places = more.length === 0 ? hits : hits.concat(more).sort((a, b) => a - b);
     return { places, isComplete: texts.length === entries.length };
   }
