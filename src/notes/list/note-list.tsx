@@ -5,6 +5,7 @@ import type { SpeedDial } from "@/model/records";
 import { RevealContext, RoomContext, useViewport } from "@/notes/viewport";
 import { appStore, useNotes } from "@/store/app-store";
 import { draftsOf } from "@/store/directory";
+import { ListCell } from "@/ui/list-cell";
 import { SectionTitle, Text } from "@/ui/text";
 import { space } from "@/ui/theme";
 import { arrive, linesOf, NEAR, type Line } from "./lines";
@@ -61,6 +62,7 @@ export function NoteList({ entry, query, width, header }: NoteListProps) {
             data={lines}
             keyExtractor={keyOf}
             renderItem={renderLine}
+            CellRendererComponent={ListCell}
             ListHeaderComponent={<View ref={contentTop}>{header}</View>}
             ListEmptyComponent={
               <Text size="label" tone="muted" style={styles.heading}>
