@@ -1,4 +1,4 @@
-import { screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
 import { isKeyboardOpen, tapOnce, typeInto } from "./keyboard";
 import { ANA, launchWith, tapId } from "./user";
 
@@ -32,4 +32,15 @@ test("so does the first tap in a sheet that was opened from a scrolling page", a
   await tapOnce(screen.getByTestId("delete-entry"));
   await tapOnce(screen.getByTestId("confirm"));
   expect(screen.queryByText("Ana Ruiz")).toBeNull();
+});
+
+// keyboard-controller's KeyboardAvoidingView/index.tsx takes its place in its parent for its place
+// on the screen, so the keyboard covers as much of it as its offset leaves out.
+test("List and Detail allow for the status bar when they avoid the keyboard", async () => {
+  fireEvent(screen.UNSAFE_getByType("RNCSafeAreaProvider"), "insetsChange", {
+    nativeEvent: { insets: { top: 47, bottom: 34, left: 0, right: 0 } },
+  });
+  await tapId("entry-22");
+  const avoiding = screen.root.findAll(({ type, props }) => type === "View" && props.behavior);
+  expect(avoiding.map(({ props }) => props.keyboardVerticalOffset)).toEqual([47, 47]);
 });
