@@ -1,15 +1,12 @@
 // Fingers as gesture handler reports them: GestureHandler.kt and RNGestureHandlerPointerTracker.m
 // give each the lowest id that is free on its handler, and fail the pan when the last one lifts.
 import { act, screen } from "expo-router/testing-library";
-import { DeviceEventEmitter, View } from "react-native";
+import { DeviceEventEmitter } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { wait } from "./user";
 
 const [DOWN, UP, CANCELLED] = [1, 3, 4];
 const fingersOn = new Map();
-
-// There is no layout here, so no view ever moves.
-View.prototype.getBoundingClientRect = () => ({ x: 0, y: 0 });
 
 /** Puts a finger on a control, and returns the ways for it to end. */
 export function land(testId) {

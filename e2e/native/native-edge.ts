@@ -1,4 +1,5 @@
 // Everything that needs a phone is replaced here, and nothing else is.
+import { View } from "react-native";
 import { resetAddressBook } from "./address-book";
 import { resetDocuments } from "./documents";
 import { eraseDisk, resetFiles } from "./files";
@@ -47,6 +48,9 @@ jest.mock("react-native/Libraries/Modal/RCTModalHostViewNativeComponent", () => 
 // The router's testing library mocks expo-linking itself, so its mock is added to.
 require("expo-router/testing-library");
 Object.assign(require("expo-linking"), require("./telephony").linking);
+
+// There is no layout here, so no view ever moves.
+View.prototype.getBoundingClientRect = () => ({ x: 0, y: 0 });
 
 beforeEach(() => {
   resetFiles();

@@ -10,6 +10,8 @@ import { CallButton } from "./pad/call-button";
 import { Numpad } from "./pad/numpad";
 import { Readout } from "./readout";
 import { SpokenMatch } from "./results/spoken-match";
+import { useLabels } from "./use-labels";
+import { useRehearsal } from "./use-rehearsal";
 
 export function DialScreen() {
   useFreshCode();
@@ -21,15 +23,18 @@ export function DialScreen() {
   const height = window.height - insets.top - insets.bottom;
   const layout = useMemo(() => layOutDial({ width, height }, scale), [width, height, scale]);
 
+  const view = useRehearsal();
+  const labels = useLabels();
+
   const numpad = <Numpad keySize={layout.key} />;
   return (
     <Page isFullWidth>
       <SpokenMatch />
-      <View style={styles.panes}>
+      <View ref={view} style={styles.panes}>
         <View style={{ width: layout.width }}>
-          <Readout layout={layout} />
+          <Readout layout={layout} labels={labels} />
           {!layout.hasTwoPanes && numpad}
-          <CallButton layout={layout} />
+          <CallButton layout={layout} labels={labels} />
         </View>
         {layout.hasTwoPanes && numpad}
       </View>

@@ -5,37 +5,41 @@ import { useCallProblem } from "@/calling/calls";
 import { useDirectory } from "@/store/app-store";
 import { CapTextScale, themedStyles } from "@/ui/appearance";
 import { clamp } from "@/ui/fit";
-import { Pane } from "@/ui/pane";
+import { follow } from "@/ui/live/look";
+import { Pane } from "@/ui/live/pane";
 import { PINNED_SCALE } from "@/ui/theme";
-import { useDial } from "./input/dial-store";
+import { dialer, useDial } from "./input/dial-store";
 import type { DialLayout } from "./layout";
 import { CodeDisplay } from "./pad/code-display";
 import { CodeList } from "./results/code-list";
 import { EmptyDial } from "./results/empty-dial";
 import { Matches } from "./results/matches";
 import { measureRows } from "./results/metrics";
+import type { Labels } from "./use-labels";
 
 // A call's message leaves this much, for the last call's name and the start of its first note.
 const LEAST_RESULTS = 36;
 const ROOM_FOR_STACKED_MESSAGE = 260;
 
+const WITHOUT_CODE = follow(dialer.state, ({ code }) => ({ isConcealed: code !== "" }));
+
 interface ReadoutProps {
   layout: DialLayout;
+  labels: Labels;
 }
 
 /** Everything that answers the keys: the results, a call's message and the code display. */
-export const Readout = memo(function Readout({ layout }: ReadoutProps) {
+export const Readout = memo(function Readout({ layout, labels }: ReadoutProps) {
   const styles = useStyles();
 
   const metrics = useMemo(() => measureRows(layout), [layout]);
-  const hasCode = useDial((dial) => dial.code !== "");
   const isEmpty = useDirectory((directory) => directory.entries.size === 0);
   const problem = useCallProblem();
   const [messageHeight, setMessageHeight] = useState(0);
 
   // With no code to show, the display lends its room where results have none to spare.
   const wouldLend = layout.isTight && (isEmpty || problem !== null);
-  const isLent = wouldLend && !hasCode;
+  const isLent = useDial(({ code }) => wouldLend && code === "");
   const height = metrics.height - (problem ? messageHeight : 0);
   const AtRest = isEmpty ? EmptyDial : CodeList;
   const messageScale = clamp(layout.resultsHeight / ROOM_FOR_STACKED_MESSAGE, 1, PINNED_SCALE);
@@ -43,11 +47,9 @@ export const Readout = memo(function Readout({ layout }: ReadoutProps) {
     <>
       <View style={[styles.fill, isLent && styles.lent]}>
         <View style={styles.results}>
-          <Pane isShown={!hasCode}>
+          <Matches labels={labels} metrics={metrics} height={height} />
+          <Pane live={WITHOUT_CODE}>
             <AtRest metrics={metrics} height={height + (wouldLend ? layout.codeHeight : 0)} />
-          </Pane>
-          <Pane isShown={hasCode}>
-            <Matches metrics={metrics} height={height} />
           </Pane>
         </View>
         {problem && (

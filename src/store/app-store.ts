@@ -3,7 +3,7 @@ import { useMemo } from "react";
 import { useStore } from "zustand";
 import type { Note, SpeedDial, Stamps } from "@/model/records";
 import { openDeviceStorage } from "@/storage/device-storage";
-import { notesOf, type Directory } from "./directory";
+import { notesOf, pinnedFirst, type Directory } from "./directory";
 import { createDirectoryStore } from "./directory-store";
 
 export const stamps: Stamps = { newId: randomUUID, now: () => new Date().toISOString() };
@@ -21,8 +21,5 @@ export function useEntry(id: string | null): SpeedDial | undefined {
 /** As screens show them: the pinned ones and then the rest, each newest first. */
 export function useNotes(entryId: string): readonly Note[] {
   const notes = useDirectory((directory) => notesOf(directory, entryId));
-  return useMemo(() => {
-    const pinned = notes.filter((note) => note.isPinned);
-    return pinned.length === 0 ? notes : pinned.concat(notes.filter((note) => !note.isPinned));
-  }, [notes]);
+  return useMemo(() => pinnedFirst(notes), [notes]);
 }

@@ -31,6 +31,11 @@ export function notesOf(directory: Pick<Directory, "notes">, entryId: string): r
   return itemsOf(directory.notes, entryId);
 }
 
+export function pinnedFirst(notes: readonly Note[]): readonly Note[] {
+  const pinned = notes.filter((note) => note.isPinned);
+  return pinned.length === 0 ? notes : pinned.concat(notes.filter((note) => !note.isPinned));
+}
+
 export function noteAt(directory: Pick<Directory, "notes">, place: DraftPlace): Note | undefined {
   return notesOf(directory, place.speedDialId).find((note) => note.id === place.id);
 }

@@ -9,13 +9,17 @@ const ScaleContext = createContext(1);
 // A long ordinary word. Text stops growing where one would no longer fit a line in a card.
 const WORD_EMS = 7.1;
 
-export function AppearanceProvider({ children }: PropsWithChildren) {
-  const scheme = useColorScheme() === "dark" ? "dark" : "light";
+function ScaleProvider({ children }: PropsWithChildren) {
   const line = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 4 * space.lg;
   const scale = Math.min(useSystemTextScale(), Math.max(1, line / (WORD_EMS * typeSize.body)));
+  return <ScaleContext value={scale}>{children}</ScaleContext>;
+}
+
+export function AppearanceProvider({ children }: PropsWithChildren) {
+  const scheme = useColorScheme() === "dark" ? "dark" : "light";
   return (
     <SchemeContext value={scheme}>
-      <ScaleContext value={scale}>{children}</ScaleContext>
+      <ScaleProvider>{children}</ScaleProvider>
     </SchemeContext>
   );
 }

@@ -1,7 +1,5 @@
 import { emWidth } from "./text-width";
 
-export { emWidth };
-
 export interface Box {
   width: number;
   height: number;

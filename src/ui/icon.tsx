@@ -43,13 +43,15 @@ interface IconProps {
   name: IconName;
   tone?: Tone;
   size?: number;
+  /** It keeps `size` at any text size. */
+  isFixed?: boolean;
 }
 
 const KEEP_SIZE = { flexShrink: 0 };
 
-export const Icon = memo(function Icon({ name, tone = "muted", size = 22 }: IconProps) {
+export const Icon = memo(function Icon({ name, tone = "muted", size = 22, isFixed }: IconProps) {
   const Glyph = GLYPHS[name];
-  const scaled = Math.round(size * Math.min(useTextScale(), PINNED_SCALE));
+  const scaled = Math.round(size * Math.min(useTextScale(), isFixed ? 1 : PINNED_SCALE));
   const color = useColors()[tone];
   return (
     <Glyph

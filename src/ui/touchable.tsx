@@ -29,7 +29,7 @@ interface Landing extends Touch {
  * to a touch that was meant for what stood there before.
  */
 export function Touchable({ style, subject, ignoresSwipes, onPress, ...props }: TouchableProps) {
-  const { view, control } = useControl(subject);
+  const { view, control } = useControl(() => subject);
   const landing = useRef<Landing | null>(null);
 
   function land(event: GestureResponderEvent): void {

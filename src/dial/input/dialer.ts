@@ -52,9 +52,19 @@ export function createDialer(directory: StoreApi<Directory>, calls: CallFlow) {
     clearTimeout(clearTimer);
   }
 
+  /** Shows a closest and an exact match, and then what was there before. */
+  function rehearse(whileShown: () => void): void {
+    const stored = directory.getState().entries.values().next().value;
+    for (const code of ["0", stored?.code ?? ""]) {
+      state.setState(answer({ ...input.typed, code }, directory.getState()), true);
+      whileShown();
+    }
+    show();
+  }
+
   directory.subscribe((now, before) => {
     if (now.index !== before.index) show();
   });
 
-  return { state, send, holdBackspace, releaseBackspace };
+  return { state, send, holdBackspace, releaseBackspace, rehearse };
 }

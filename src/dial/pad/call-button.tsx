@@ -1,72 +1,94 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { aimingAt, useDial } from "@/dial/input/dial-store";
+import { aimingAt, dialer } from "@/dial/input/dial-store";
 import type { DialLayout } from "@/dial/layout";
-import type { MatchResult } from "@/dial/matching/find-matches";
-import { CapTextScale, themedStyles, useTextScale } from "@/ui/appearance";
+import type { Labels } from "@/dial/use-labels";
+import { themedStyles, useColors } from "@/ui/appearance";
+import { snugLine } from "@/ui/fit";
 import { Icon } from "@/ui/icon";
-import { Text } from "@/ui/text";
+import { LiveText, LiveView } from "@/ui/live/live";
+import { follow, type Look } from "@/ui/live/look";
 import { radius, space, typeSize } from "@/ui/theme";
 import { FingerTarget } from "@/ui/touch/finger-target";
 import { CALL_BORDER, CALL_ICON, fitCallFace } from "./call-face";
 
 const TONES = {
-  exact: { name: "onAccent", icon: "onAccent", badge: "accent" },
-  closest: { name: "text", icon: "warning", badge: "warning" },
-  none: { name: "muted", icon: "muted", badge: "muted" },
+  exact: { name: "onAccent", icon: "onAccent", edge: "accent" },
+  closest: { name: "text", icon: "warning", edge: "warning" },
+  none: { name: "muted", icon: "muted", edge: "hairline" },
 } as const;
+const KINDS = ["exact", "closest", "none"] as const;
 
 const TOP_MATCH = aimingAt(() => ({ kind: "topMatch" }));
 
-interface BadgeProps {
-  kind: MatchResult["kind"] | "none";
-}
-
-const Badge = memo(function Badge({ kind }: BadgeProps) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const size = useTextScale() > 1 ? typeSize.label : typeSize.caption;
-  return (
-    <View style={[styles.badge, styles[`${kind}Badge`]]}>
-      <Text size={size} weight="medium" tone={TONES[kind].badge}>
-        {kind === "none" ? "" : t(`dial.${kind}`)}
-      </Text>
-    </View>
-  );
-});
-
 interface CallButtonProps {
   layout: DialLayout;
+  labels: Labels;
 }
 
 /** Exact is filled and Closest is outlined, so they differ without colour too. */
-export const CallButton = memo(function CallButton({ layout }: CallButtonProps) {
-  const { t } = useTranslation();
+export const CallButton = memo(function CallButton({ layout, labels }: CallButtonProps) {
   const styles = useStyles();
-  const kind = useDial((dial) => dial.matches[0]?.kind ?? "none");
-  const name = useDial((dial) => dial.matches[0]?.entry.name) ?? t("common.call");
-  const { size, lines, hasIcon } = fitCallFace(name, layout.call, layout.textScale);
+  const colors = useColors();
+
+  function ofTop(select: (kind: keyof typeof TONES, name: string) => Look) {
+    return follow(dialer.state, ({ matches }) =>
+      select(matches[0]?.kind ?? "none", matches[0]?.entry.name ?? labels.call),
+    );
+  }
+  function fit(name: string) {
+    return fitCallFace(name, layout.call, layout.textScale);
+  }
+
+  const face = ofTop((kind, name) => ({
+    label: kind === "none" ? name : labels[kind]({ name }),
+    isDisabled: kind === "none",
+    backgroundColor: kind === "exact" ? colors.accent : "transparent",
+    borderColor: colors[TONES[kind].edge],
+    borderWidth: kind === "none" ? 1 : CALL_BORDER,
+    paddingInline: fit(name).padding,
+  }));
+  const words = ofTop((kind, text) => {
+    const { size, lines } = fit(text);
+    return {
+      text,
+      lines,
+      fontSize: size,
+      lineHeight: snugLine(size),
+      color: colors[TONES[kind].name],
+    };
+  });
+  const badge = ofTop((kind) => ({
+    isGone: kind === "none",
+    borderColor: colors[TONES[kind].edge],
+    // Android keeps a dashed border when its style is merely removed.
+    borderStyle: kind === "closest" ? "dashed" : "solid",
+  }));
 
   return (
     <FingerTarget
       kind="button"
       testID="call-button"
-      aria-disabled={kind === "none"}
-      aria-label={kind === "none" ? name : t(`dial.${kind}Label`, { name })}
+      live={face}
       frameStyle={{ ...layout.call, marginVertical: layout.callMargin, alignSelf: "center" }}
-      style={[styles.button, styles[kind], hasIcon && styles.roomy]}
+      style={styles.button}
       {...TOP_MATCH}
     >
-      <View style={!hasIcon && styles.dropped}>
-        <CapTextScale at={1}>
-          <Icon name="call" tone={TONES[kind].icon} size={CALL_ICON} />
-        </CapTextScale>
-      </View>
-      <Text size={size} numberOfLines={lines} tone={TONES[kind].name} style={styles.name}>
-        {name}
-      </Text>
-      <Badge kind={kind} />
+      {KINDS.map((own) => (
+        <LiveView
+          key={own}
+          live={ofTop((kind, name) => ({ isGone: kind !== own || !fit(name).hasIcon }))}
+        >
+          <Icon isFixed name="call" tone={TONES[own].icon} size={CALL_ICON} />
+        </LiveView>
+      ))}
+      <LiveText live={words} numberOfLines={2} style={styles.name} />
+      <LiveView live={badge} style={styles.badge}>
+        <LiveText
+          live={ofTop((kind) => ({ text: labels.badges[kind], color: colors[TONES[kind].edge] }))}
+          size={layout.textScale > 1 ? typeSize.label : typeSize.caption}
+          weight="medium"
+        />
+      </LiveView>
     </FingerTarget>
   );
 });
@@ -76,15 +98,8 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: space.md,
-    paddingHorizontal: space.sm,
-    borderWidth: CALL_BORDER,
     borderRadius: radius.lg,
   },
-  roomy: { paddingHorizontal: space.lg },
-  dropped: { display: "none" },
-  exact: { backgroundColor: colors.accent, borderColor: colors.accent },
-  closest: { borderColor: colors.warning },
-  none: { borderColor: colors.hairline, borderWidth: 1 },
   name: { flex: 1, textAlign: "left" },
   badge: {
     position: "absolute",
@@ -96,8 +111,4 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderRadius: radius.pill,
   },
-  // Android keeps a dashed border when its style is merely removed.
-  exactBadge: { borderColor: colors.accent, borderStyle: "solid" },
-  closestBadge: { borderColor: colors.warning, borderStyle: "dashed" },
-  noneBadge: { display: "none" },
 }));

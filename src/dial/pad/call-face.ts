@@ -15,5 +15,5 @@ export function fitCallFace(name: string, button: Box, textScale: number) {
   const hasIcon = emWidth(name) * wanted <= inner - 2 * space.lg - CALL_ICON - space.md;
   const padding = hasIcon ? space.lg : space.sm;
   const box = { width: inner - 2 * padding, height: button.height - 2 * CALL_BORDER };
-  return { ...fitText(name, box, wanted), hasIcon };
+  return { ...fitText(name, box, wanted), hasIcon, padding };
 }

@@ -1,10 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useDial } from "@/dial/input/dial-store";
+import { dialer, useDial } from "@/dial/input/dial-store";
 import { CODE_LIMIT } from "@/model/code";
 import { themedStyles } from "@/ui/appearance";
-import { SMALLEST_TEXT, type Box } from "@/ui/fit";
+import { SMALLEST_TEXT, snugLine, type Box } from "@/ui/fit";
 import { FittedText } from "@/ui/fitted-text";
+import { LiveText, LiveView } from "@/ui/live/live";
+import { follow } from "@/ui/live/look";
 import { Text } from "@/ui/text";
 import { emWidth } from "@/ui/text-width";
 import { space, typeSize } from "@/ui/theme";
@@ -14,10 +16,12 @@ const FULL_CODE_EMS = emWidth("0".repeat(CODE_LIMIT));
 const LEAST_HINT_WIDTH = 64;
 const SIZE_ABOVE_HINT = 22;
 
+const CODE = follow(dialer.state, ({ code }) => ({ text: code }));
+const PROMPT = follow(dialer.state, ({ code }) => ({ isGone: code !== "" }));
+
 export function CodeDisplay({ width, height }: Box) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const code = useDial((dial) => dial.code);
   const isOverfull = useDial((dial) => dial.isOverfull);
 
   const room = width - CODE_LIMIT * TRACKING - space.xs;
@@ -26,24 +30,26 @@ export function CodeDisplay({ width, height }: Box) {
   );
   const sideWidth = (room - size * FULL_CODE_EMS) / 2 - space.xs;
   const isHintBeside = sideWidth >= LEAST_HINT_WIDTH;
+  const codeSize = isOverfull && !isHintBeside ? Math.min(size, SIZE_ABOVE_HINT) : size;
   return (
     <View style={[styles.display, { height }]}>
-      <Text
+      <LiveText
+        live={CODE}
         testID="code-display"
         digits
-        size={isOverfull && !isHintBeside ? Math.min(size, SIZE_ABOVE_HINT) : size}
-        style={[styles.code, code === "" && styles.blank]}
-      >
-        {code}
-      </Text>
-      {code === "" && height > 0 && (
-        <FittedText
-          box={{ width: width - space.sm, height: Math.min(height, 34) }}
-          tone="muted"
-          style={styles.prompt}
-        >
-          {t("dial.prompt")}
-        </FittedText>
+        size={codeSize}
+        style={[styles.code, { minHeight: snugLine(codeSize) }]}
+      />
+      {height > 0 && (
+        <LiveView live={PROMPT} style={styles.prompt}>
+          <FittedText
+            box={{ width: width - space.sm, height: Math.min(height, 34) }}
+            tone="muted"
+            style={styles.hint}
+          >
+            {t("dial.prompt")}
+          </FittedText>
+        </LiveView>
       )}
       {isOverfull && (
         <Text
@@ -68,8 +74,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 1,
   },
   code: { textAlign: "center", letterSpacing: TRACKING },
-  blank: { flex: 1 },
-  prompt: { position: "absolute", alignSelf: "center", textAlign: "center" },
+  prompt: { position: "absolute", alignSelf: "center" },
   hint: { textAlign: "center" },
   beside: { position: "absolute", start: space.xs },
 }));

@@ -1,5 +1,5 @@
 import type { Note } from "@/model/records";
-import { SMALLEST_TEXT, snugLine, wrapText, type Box } from "@/ui/fit";
+import { fitText, SMALLEST_TEXT, snugLine, wrapText, type Box } from "@/ui/fit";
 import { space, TARGET } from "@/ui/theme";
 import { fitNotes, type FittedNotes } from "./fit-notes";
 import type { RowMetrics } from "./metrics";
@@ -15,6 +15,7 @@ export interface Contents {
 export interface Arrangement {
   emergencyHeight: number;
   notice: Box;
+  noticeSize: number;
   /** Notices scroll with the rows and stand above them, instead of staying below. */
   noticesLead: boolean;
   /** A glance is the tight form of a card: one target, with the name and the first note. */
@@ -46,7 +47,10 @@ function sizeNotices(labels: string[], height: number, metrics: RowMetrics) {
   // A sliver of a row beside a notice would turn a near miss into a call.
   const least = metrics.isTight && height < 2 * TARGET ? height : TARGET;
   const notice = { width, height: Math.max(least, lines * snugLine(SMALLEST_TEXT)) };
-  return { notice, total: (notice.height * labels.length) / across };
+  const textBox = { ...notice, width: width - space.sm };
+  const sizes = labels.map((label) => fitText(label, textBox, metrics.noticeSize).size);
+  const noticeSize = Math.min(metrics.noticeSize, ...sizes);
+  return { notice, noticeSize, total: (notice.height * labels.length) / across };
 }
 
 /** Whether a card with its first note fits in `height`. */
@@ -64,7 +68,7 @@ function formOfTopMatch(notes: Contents["exactNotes"], height: number, metrics: 
 export function arrange(contents: Contents, height: number, metrics: RowMetrics): Arrangement {
   const { hasEmergency, noticeLabels, rowCount, exactNotes } = contents;
   const { rowHeight, counterHeight: counter } = metrics;
-  const { notice, total } = sizeNotices(noticeLabels, height, metrics);
+  const { notice, noticeSize, total } = sizeNotices(noticeLabels, height, metrics);
 
   const noticesLead = metrics.isTight || height - total < rowHeight + CARD_EDGE + counter;
   const room = noticesLead ? height : height - total;
@@ -90,7 +94,17 @@ export function arrange(contents: Contents, height: number, metrics: RowMetrics)
   );
   const hasHidden = countHidden(rowTops, room, rowHeight) > 0;
   const viewHeight = hasHidden ? room - counter : room;
-  return { emergencyHeight, notice, noticesLead, topMatch, headHeight, notes, rowTops, viewHeight };
+  return {
+    emergencyHeight,
+    notice,
+    noticeSize,
+    noticesLead,
+    topMatch,
+    headHeight,
+    notes,
+    rowTops,
+    viewHeight,
+  };
 }
 
 /** The rows that cannot be read above `edge`. */

@@ -6,7 +6,7 @@ import { space } from "@/ui/theme";
 import { FingerTarget } from "@/ui/touch/finger-target";
 import { chipWidth, CodeLabel } from "./code-label";
 import type { RowMetrics } from "./metrics";
-import { rowStyles } from "./row-styles";
+import { rowStyle } from "./row-styles";
 
 // Half of a name, which has two lines in a column.
 const NAME_EMS = 6.2;
@@ -33,7 +33,10 @@ export const CodeCell = memo(function CodeCell({ width, ...label }: CodeCellProp
       kind="row"
       testID={`code-${code}`}
       aria-label={t("dial.codeLabel", { code, name })}
-      style={[rowStyles(label.metrics).row, { width, paddingEnd: space.xs }]}
+      style={[
+        rowStyle(label.metrics),
+        { width, paddingStart: label.metrics.padding, paddingEnd: space.xs },
+      ]}
       {...aimingAt(() => ({ kind: "pick", code }))}
     >
       <CodeLabel {...label} />

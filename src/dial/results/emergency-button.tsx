@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { bareNumber } from "@/calling/call-flow";
 import { aimingAt } from "@/dial/input/dial-store";
-import { CapTextScale, themedStyles } from "@/ui/appearance";
+import { themedStyles } from "@/ui/appearance";
 import { FittedText } from "@/ui/fitted-text";
 import { Icon } from "@/ui/icon";
 import { radius, space, TARGET } from "@/ui/theme";
@@ -40,11 +40,7 @@ export function EmergencyButton({ number, height, metrics }: EmergencyButtonProp
       style={[styles.button, { paddingHorizontal: inset }]}
       {...dialing(number)}
     >
-      {!isNarrow && (
-        <CapTextScale at={1}>
-          <Icon name="call" tone="onDanger" size={ICON_SIZE} />
-        </CapTextScale>
-      )}
+      {!isNarrow && <Icon isFixed name="call" tone="onDanger" size={ICON_SIZE} />}
       <View style={styles.words}>
         <FittedText
           box={{ width, height: titleHeight }}

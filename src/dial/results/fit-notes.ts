@@ -22,6 +22,7 @@ export interface FittedNotes {
 export const NOTE_GAP = space.xs;
 
 const LONGEST_SEEN = 600;
+const SHORT_LINE_EMS = 8;
 // Anything longer is a link, or a script without spaces.
 const LONGEST_WORD = 20;
 // While other notes wait, a long one gets no more than this.
@@ -31,14 +32,15 @@ export function moreWidth({ isStacked, smallSize }: RowMetrics): number {
   return isStacked ? 0 : 5.5 * smallSize;
 }
 
-/** A note shrinks before an ordinary word of it breaks. Large text also shrinks before it is cut. */
+/** A note shrinks before an ordinary word of it breaks. It also shrinks before it is cut, where its lines are short. */
 export function fitNote(note: Note, room: Box, wanted: number): FittedNote {
   const line = note.text.slice(0, LONGEST_SEEN).replace(/\s+/g, " ");
   const text = note.text.length > LONGEST_SEEN ? `${line}…` : line;
   const width = room.width - (note.isPinned ? wanted + space.xs : 0);
   const words = text.split(" ").filter((word) => word.length <= LONGEST_WORD);
   const unbroken = Math.floor(width / Math.max(1, ...words.map(emWidth)));
-  const whole = Math.max(fitText(text, { ...room, width }, wanted).size, typeSize.body);
+  const least = Math.min(typeSize.body, Math.floor(width / SHORT_LINE_EMS));
+  const whole = Math.max(fitText(text, { ...room, width }, wanted).size, least);
   const size = clamp(Math.min(unbroken, whole), SMALLEST_TEXT, wanted);
   const lines = clamp(
     wrapText(text, width / size).lines,

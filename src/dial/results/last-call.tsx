@@ -15,7 +15,7 @@ import { fitNotes } from "./fit-notes";
 import { Glance } from "./glance";
 import { NAME_EMS, type RowMetrics } from "./metrics";
 import { NotePreview } from "./note-preview";
-import { rowStyles } from "./row-styles";
+import { CARD_CORNERS, cardEdges, cardPadding, rowStyle } from "./row-styles";
 
 interface LastCallProps {
   entry: SpeedDial;
@@ -27,7 +27,7 @@ interface LastCallProps {
 export function LastCall({ entry, height, metrics }: LastCallProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const rows = rowStyles(metrics);
+
   const notes = useNotes(entry.id);
   const { code, name } = entry;
   const addSize = Math.min(metrics.noticeSize, metrics.textSize);
@@ -39,7 +39,7 @@ export function LastCall({ entry, height, metrics }: LastCallProps) {
       subject={entry.id}
       aria-label={t("dial.lastCallLabel", { name, code })}
       frameStyle={styles.who}
-      style={[rows.row, rows.inCard]}
+      style={[rowStyle(metrics), { paddingHorizontal: cardPadding(metrics) }]}
       {...aimingAt(() => ({ kind: "pick", code }))}
     >
       <CodeLabel
@@ -86,7 +86,7 @@ export function LastCall({ entry, height, metrics }: LastCallProps) {
   // A row of codes stays in view below the card.
   const spare = room - metrics.rowHeight - (isAddBeside ? 0 : TARGET);
   return (
-    <View testID="last-call" style={[rows.card, styles.card]}>
+    <View testID="last-call" style={[cardEdges(metrics), CARD_CORNERS, styles.card]}>
       <View style={styles.head}>
         {who}
         {isAddBeside && addNote}

@@ -1,38 +1,46 @@
-import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { aimingAt } from "@/dial/input/dial-store";
+import { follow, GONE, type Look } from "@/ui/live/look";
 import { FingerTarget } from "@/ui/touch/finger-target";
-import { RowFace, type RowFaceProps } from "./row-face";
-import { rowStyles } from "./row-styles";
-import { useDrawnEntry } from "./use-drawn-entry";
+import type { Answer, Row } from "./answer";
+import type { RowMetrics } from "./metrics";
+import { RowFace } from "./row-face";
+import { cardPadding, rowStyle } from "./row-styles";
+import type { Answers } from "./use-answers";
 
-interface MatchRowProps extends RowFaceProps {
-  top: number;
+interface MatchRowProps {
+  rank: number;
+  answers: Answers;
+  metrics: RowMetrics;
 }
 
-/** One of the five places for a match. It stays mounted, and is hidden while it has no entry. */
-export const MatchRow = memo(function MatchRow({ top, ...face }: MatchRowProps) {
-  const { t } = useTranslation();
-  const { entry, detail, isHead, metrics } = face;
-  const styles = rowStyles(metrics);
-  const entryAt = useDrawnEntry(entry, top);
+/** One of the five places for a match. It stays mounted, and is gone while it has no entry. */
+export function MatchRow({ rank, answers, metrics }: MatchRowProps) {
+  function ofRow(select: (row: Row, answer: Answer) => Look, withoutRow: Look = {}) {
+    return follow(answers.state, ({ now }) => {
+      const row = now.rows[rank];
+      return row ? select(row, now) : withoutRow;
+    });
+  }
+
   const listener = aimingAt(({ at }) => {
-    const callee = entryAt(at);
-    return callee ? { kind: "call", callee } : null;
+    const drawn = answers.drawnAt(at);
+    const callee = drawn?.rows[rank]?.entry;
+    // If the row has moved since, the finger was on something else.
+    const isInPlace = drawn?.plan.rowTops[rank] === answers.state.getState().now.plan.rowTops[rank];
+    return callee && isInPlace ? { kind: "call", callee } : null;
   });
-  const label = entry && `${t("dial.rowLabel", { name: entry.name, code: entry.code })}, ${detail}`;
+  const face = ofRow(
+    ({ entry, label, isHead }) => ({
+      testID: `match-${entry.code}`,
+      label,
+      paddingInline: isHead ? cardPadding(metrics) : metrics.padding,
+    }),
+    GONE,
+  );
 
   return (
-    <FingerTarget
-      kind="row"
-      isHidden={!entry}
-      subject={entry?.id}
-      testID={`match-${entry?.code}`}
-      aria-label={label}
-      style={[styles.row, isHead && styles.inCard]}
-      {...listener}
-    >
-      <RowFace {...face} />
+    <FingerTarget kind="row" live={face} style={rowStyle(metrics)} {...listener}>
+      <RowFace ofRow={ofRow} metrics={metrics} />
     </FingerTarget>
   );
-});
+}

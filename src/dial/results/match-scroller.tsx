@@ -1,42 +1,40 @@
-import { useLayoutEffect, useRef, useState, type PropsWithChildren } from "react";
-
+import { useEffect, useRef, useState, type PropsWithChildren } from "react";
 import {
   ScrollView,
   StyleSheet,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from "react-native";
+import { useStore } from "zustand";
 import { dialer } from "@/dial/input/dial-store";
-import { countHidden, type Arrangement } from "./arrange";
-import type { RowMetrics } from "./metrics";
+import { countHidden } from "./arrange";
 import { MoreRows } from "./more-rows";
-
-interface MatchScrollerProps extends PropsWithChildren {
-  code: string;
-  plan: Arrangement;
-  metrics: RowMetrics;
-}
+import type { PartProps } from "./top-match";
 
 /** Starts at the top for each code, and says how many rows are still below the edge. */
-export function MatchScroller({ code, plan, metrics, children }: MatchScrollerProps) {
+export function MatchScroller({ answers, metrics, children }: PropsWithChildren<PartProps>) {
   const scroller = useRef<ScrollView>(null);
-  const isScrolled = useRef(false);
   const [offset, setOffset] = useState(0);
+  const isScrolled = offset !== 0;
+  const total = useStore(answers.state, ({ now, settled: { plan } }) => {
+    if (now.code === "" || countHidden(plan.rowTops, plan.viewHeight, metrics.rowHeight) === 0)
+      return null;
+    return countHidden(plan.rowTops, offset + plan.viewHeight, metrics.rowHeight);
+  });
 
-  useLayoutEffect(() => {
+  useEffect(
     // Scrolling forces a layout, which a keystroke should pay for only when it must.
-    if (isScrolled.current) scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [code]);
+    () =>
+      dialer.state.subscribe(
+        () => isScrolled && scroller.current?.scrollTo({ y: 0, animated: false }),
+      ),
+    [isScrolled],
+  );
 
-  function follow({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    isScrolled.current = nativeEvent.contentOffset.y !== 0;
+  function track({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     setOffset(nativeEvent.contentOffset.y);
     dialer.send({ kind: "scroll" });
   }
-
-  const { rowTops, viewHeight } = plan;
-  const hasCounter = countHidden(rowTops, viewHeight, metrics.rowHeight) > 0;
-  const total = countHidden(rowTops, offset + viewHeight, metrics.rowHeight);
 
   return (
     <>
@@ -45,13 +43,13 @@ export function MatchScroller({ code, plan, metrics, children }: MatchScrollerPr
         testID="matches"
         scrollEventThrottle={16}
         alwaysBounceVertical={false}
-        onScroll={follow}
+        onScroll={track}
         contentContainerStyle={styles.content}
         style={styles.scroller}
       >
         {children}
       </ScrollView>
-      {hasCounter && <MoreRows total={total} metrics={metrics} />}
+      {total !== null && <MoreRows total={total} metrics={metrics} />}
     </>
   );
 }

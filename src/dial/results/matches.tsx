@@ -1,111 +1,57 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { isEmergencyCode } from "@/calling/emergency";
-import { useDial } from "@/dial/input/dial-store";
-import { useNotes } from "@/store/app-store";
-import { themedStyles } from "@/ui/appearance";
-import { Text } from "@/ui/text";
+import { StyleSheet } from "react-native";
+import { useStore } from "zustand";
+import { LiveText } from "@/ui/live/live";
+import { follow, GONE } from "@/ui/live/look";
 import { space } from "@/ui/theme";
-import { arrange } from "./arrange";
+import type { Setting } from "./answer";
 import { EmergencyButton } from "./emergency-button";
-import { Glance } from "./glance";
 import { MatchRow } from "./match-row";
 import { MatchScroller } from "./match-scroller";
-import type { RowMetrics } from "./metrics";
-import { NotePreview } from "./note-preview";
-import { Notices, noticesFor } from "./notices";
-import { detailOf } from "./row-detail";
-import { rowStyles } from "./row-styles";
+import { Notices } from "./notices";
+import { TopMatch, type PartProps } from "./top-match";
+import { useAnswers } from "./use-answers";
 
-const EMPTY_ROW = {
-  entry: undefined,
-  detail: "",
-  typed: "",
-  longestCode: 0,
-  isHead: false,
-  top: 0,
-};
-
-interface MatchesProps {
-  metrics: RowMetrics;
-  height: number;
-}
-
-/** What a typed code finds. Its parts stay mounted from one code to the next. */
-export const Matches = memo(function Matches({ metrics, height }: MatchesProps) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const dial = useDial((state) => state);
-  const { code, matches } = dial;
-  const entries = matches.map((match) => match.entry);
-  const exact = matches[0]?.kind === "exact" ? entries[0] : undefined;
-  const notes = useNotes(exact?.id ?? "");
-  const isEmergency = isEmergencyCode(code);
-  const offered = noticesFor(t, dial, isEmergency);
-
-  const contents = {
-    hasEmergency: isEmergency && !exact,
-    noticeLabels: offered.flatMap((notice) => notice?.label ?? []),
-    rowCount: entries.length,
-    exactNotes: exact ? notes : null,
-  };
-  const plan = arrange(contents, height, metrics);
-  const longestCode = Math.max(...entries.map((entry) => entry.code.length));
-
-  function renderRow(rank: number) {
-    const isHead = rank === 0 && plan.topMatch === "card";
-    const entry = rank === 0 && plan.topMatch === "glance" ? undefined : entries[rank];
-    if (!entry) return <MatchRow key={rank} {...EMPTY_ROW} metrics={metrics} />;
-    return (
-      <MatchRow
-        key={rank}
-        entry={entry}
-        detail={isHead ? entry.phone : detailOf(entry, entries)}
-        typed={entry.code.includes(code) ? code : ""}
-        longestCode={longestCode}
-        isHead={isHead}
-        top={plan.rowTops[rank] ?? 0}
+function Emergency({ answers, metrics }: PartProps) {
+  const answer = useStore(answers.state, ({ now }) => (now.plan.emergencyHeight > 0 ? now : null));
+  return (
+    answer && (
+      <EmergencyButton
+        number={answer.code}
+        height={answer.plan.emergencyHeight}
         metrics={metrics}
       />
-    );
-  }
+    )
+  );
+}
 
-  const notices = <Notices notices={offered} box={plan.notice} textSize={metrics.noticeSize} />;
+/** What a typed code finds. Its parts stay mounted, and a keystroke changes only their looks. */
+export const Matches = memo(function Matches(setting: Setting) {
+  const { metrics } = setting;
+  const answers = useAnswers(setting);
+  const noticesLead = useStore(answers.state, ({ now }) => now.plan.noticesLead);
+  const parts = { answers, metrics };
   return (
     <>
-      <MatchScroller code={code} plan={plan} metrics={metrics}>
-        {contents.hasEmergency && (
-          <EmergencyButton number={code} height={plan.emergencyHeight} metrics={metrics} />
-        )}
-        {plan.noticesLead && notices}
-        {plan.topMatch === "glance" && exact && notes[0] && (
-          <Glance entry={exact} note={notes[0]} height={plan.headHeight} metrics={metrics} />
-        )}
-        <View
-          collapsable={false}
-          style={plan.topMatch === "card" && [rowStyles(metrics).card, styles.card]}
-        >
-          {renderRow(0)}
-          <NotePreview entry={exact} notes={plan.notes} metrics={metrics} />
-        </View>
-        {[1, 2, 3, 4].map(renderRow)}
-        {code !== "" && entries.length === 0 && !isEmergency && (
-          <Text
-            size={Math.min(metrics.textSize, metrics.noticeSize)}
-            tone="muted"
-            style={styles.none}
-          >
-            {t("dial.noMatch", { code })}
-          </Text>
-        )}
+      <MatchScroller {...parts}>
+        <Emergency {...parts} />
+        {noticesLead && <Notices answers={answers} />}
+        <TopMatch {...parts} />
+        {[1, 2, 3, 4].map((rank) => (
+          <MatchRow key={rank} rank={rank} {...parts} />
+        ))}
+        <LiveText
+          live={follow(answers.state, ({ now }) => (now.noMatch ? { text: now.noMatch } : GONE))}
+          size={Math.min(metrics.textSize, metrics.noticeSize)}
+          tone="muted"
+          style={styles.none}
+        />
       </MatchScroller>
-      {!plan.noticesLead && notices}
+      {!noticesLead && <Notices answers={answers} />}
     </>
   );
 });
 
-const useStyles = themedStyles((colors) => ({
-  card: { backgroundColor: colors.card, borderColor: colors.accent },
+const styles = StyleSheet.create({
   none: { marginVertical: "auto", padding: space.sm, textAlign: "center" },
-}));
+});

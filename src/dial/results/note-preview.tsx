@@ -4,7 +4,7 @@ import { openEntry } from "@/entries/open-entry";
 import { formatDay } from "@/i18n/dates";
 import type { SpeedDial } from "@/model/records";
 import { keepDigitOrder } from "@/notes/digit-order";
-import { CapTextScale, themedStyles } from "@/ui/appearance";
+import { themedStyles } from "@/ui/appearance";
 import { snugLine, wrapText } from "@/ui/fit";
 import { Icon } from "@/ui/icon";
 import { Text } from "@/ui/text";
@@ -12,7 +12,7 @@ import { space } from "@/ui/theme";
 import { FingerTarget, whenTapped } from "@/ui/touch/finger-target";
 import { moreWidth, NOTE_GAP, type FittedNote, type FittedNotes } from "./fit-notes";
 import { smallSizeFor, type RowMetrics } from "./metrics";
-import { rowStyles } from "./row-styles";
+import { cardPadding } from "./row-styles";
 
 /** A pinned note has its pin. Another has its day, if that costs none of its words. */
 export function NoteLines({ note, text, size, lines, width }: FittedNote) {
@@ -26,9 +26,7 @@ export function NoteLines({ note, text, size, lines, width }: FittedNote) {
     <View style={styles.note}>
       {note.isPinned && (
         <View style={[styles.pin, { height: snugLine(size) }]}>
-          <CapTextScale at={1}>
-            <Icon name="pinned" tone="text" size={0.9 * size} />
-          </CapTextScale>
+          <Icon isFixed name="pinned" tone="text" size={0.9 * size} />
         </View>
       )}
       <Text size={size} numberOfLines={lines} style={styles.words}>
@@ -44,7 +42,7 @@ export function NoteLines({ note, text, size, lines, width }: FittedNote) {
 }
 
 interface NotePreviewProps {
-  entry: SpeedDial | undefined;
+  entry: SpeedDial;
   notes: FittedNotes;
   metrics: RowMetrics;
 }
@@ -54,15 +52,16 @@ export function NotePreview({ entry, notes, metrics }: NotePreviewProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { shown, hiddenCount, height } = notes;
+  if (shown.length === 0) return null;
   return (
     <FingerTarget
       kind="row"
       testID="dial-notes"
-      isHidden={shown.length === 0}
-      subject={entry?.id}
+
+      subject={entry.id}
       accessibilityHint={t("dial.opensEntry")}
-      style={[styles.preview, rowStyles(metrics).inCard, { height }]}
-      {...whenTapped(() => entry && openEntry(entry.id))}
+      style={[styles.preview, { height, paddingHorizontal: cardPadding(metrics) }]}
+      {...whenTapped(() => openEntry(entry.id))}
     >
       <View style={styles.notes}>
         {shown.map((fitted, position) => (

@@ -1,87 +1,65 @@
 import { router } from "expo-router";
-import type { TFunction } from "i18next";
 import { View } from "react-native";
 import { aimingAt } from "@/dial/input/dial-store";
-import type { DialState } from "@/dial/input/dialer";
-import { themedStyles } from "@/ui/appearance";
-import { fitText, type Box } from "@/ui/fit";
-import { Text } from "@/ui/text";
-import { space, type Tone } from "@/ui/theme";
+import { themedStyles, useColors } from "@/ui/appearance";
+import { snugLine } from "@/ui/fit";
+import { LiveText } from "@/ui/live/live";
+import { follow, GONE, type Look } from "@/ui/live/look";
+import { space } from "@/ui/theme";
 import { FingerTarget, whenTapped } from "@/ui/touch/finger-target";
 import type { FingerListener } from "@/ui/touch/fingers";
-import { dialing } from "./emergency-button";
-
-interface Notice {
-  testID: string;
-  label: string;
-  tone: Tone;
-  listener: FingerListener;
-}
-
-/** Two places: what else the digits may mean, and the offer to create the code. */
-type NoticePair = [Notice | null, Notice | null];
-
-const DEAF = whenTapped(() => {});
-
-export function noticesFor(t: TFunction, dial: DialState, isEmergency: boolean): NoticePair {
-  const { code, matches, slip } = dial;
-  if (code === "") return [null, null];
-  if (matches[0]?.kind === "exact") {
-    if (!isEmergency) return [null, null];
-    const label = t("dial.emergencyLabel", { number: code });
-    return [{ testID: "open-dialer", label, tone: "danger", listener: dialing(code) }, null];
-  }
-  return [
-    slip && {
-      testID: "slip-offer",
-      label: t("dial.slip", { code: slip.code, name: shortName(slip.name) }),
-      tone: "accent",
-      listener: aimingAt(() => ({ kind: "pick", code: slip.code })),
-    },
-    {
-      testID: "create-offer",
-      label: t("dial.create", { code }),
-      tone: "accent",
-      listener: whenTapped(() => router.navigate({ pathname: "/edit", params: { code } })),
-    },
-  ];
-}
-
-function shortName(name: string): string {
-  return name.replace(/^(.{24}).{2,}$/u, "$1…");
-}
+import type { Offers } from "./offers";
+import type { Answers } from "./use-answers";
 
 interface NoticesProps {
-  notices: NoticePair;
-  box: Box;
-  textSize: number;
+  answers: Answers;
 }
 
-/** Both places stay mounted, so that a keystroke only changes their words. */
-export function Notices({ notices, box, textSize }: NoticesProps) {
+interface NoticeProps extends NoticesProps, FingerListener {
+  select: (offers: Offers) => Pick<Look, "testID" | "text" | "color">;
+}
+
+function Notice({ answers, select, ...listener }: NoticeProps) {
   const styles = useStyles();
-  const textBox = { width: box.width - space.sm, height: box.height };
-  const size = Math.min(
-    ...notices.map((notice) => fitText(notice?.label ?? "", textBox, textSize).size),
+  const face = follow(answers.state, ({ now }) => {
+    const { testID, text } = select(now.offers);
+    return text ? { testID, ...now.plan.notice } : GONE;
+  });
+  const words = follow(answers.state, ({ now }) => {
+    const { text, color } = select(now.offers);
+    const fontSize = now.plan.noticeSize;
+    return { text, color, fontSize, lineHeight: snugLine(fontSize) };
+  });
+  return (
+    <FingerTarget kind="row" live={face} style={styles.notice} {...listener}>
+      <LiveText live={words} weight="medium" tone="accent" style={styles.label} />
+    </FingerTarget>
   );
+}
+
+export function Notices({ answers }: NoticesProps) {
+  const styles = useStyles();
+  const colors = useColors();
+
+  function create(): void {
+    const { code } = answers.state.getState().now;
+    if (code !== "") router.navigate({ pathname: "/edit", params: { code } });
+  }
+
   return (
     <View style={styles.notices}>
-      {notices.map((notice, place) => (
-        <FingerTarget
-          key={place}
-          kind="row"
-          isHidden={!notice}
-          testID={notice?.testID}
-          subject={notice?.testID}
-          frameStyle={box}
-          style={styles.notice}
-          {...(notice?.listener ?? DEAF)}
-        >
-          <Text size={size} weight="medium" tone={notice?.tone} style={styles.label}>
-            {notice?.label}
-          </Text>
-        </FingerTarget>
-      ))}
+      <Notice
+        answers={answers}
+        select={({ other }) =>
+          other ? { testID: other.testID, text: other.label, color: colors[other.tone] } : {}
+        }
+        {...aimingAt(({ at }) => answers.drawnAt(at)?.offers.other?.target ?? null)}
+      />
+      <Notice
+        answers={answers}
+        select={(offers) => ({ testID: "create-offer", text: offers.create })}
+        {...whenTapped(create)}
+      />
     </View>
   );
 }
@@ -89,7 +67,6 @@ export function Notices({ notices, box, textSize }: NoticesProps) {
 const useStyles = themedStyles((colors) => ({
   notices: { flexDirection: "row", flexWrap: "wrap" },
   notice: {
-    height: "100%",
     justifyContent: "center",
     paddingHorizontal: space.xs,
     borderTopColor: colors.hairline,

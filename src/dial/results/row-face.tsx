@@ -1,67 +1,88 @@
 import { StyleSheet, View } from "react-native";
-import type { SpeedDial } from "@/model/records";
-import { CapTextScale } from "@/ui/appearance";
 import { Icon } from "@/ui/icon";
-import { Text } from "@/ui/text";
+import { LiveText } from "@/ui/live/live";
+import type { Live, Look } from "@/ui/live/look";
 import { emWidth } from "@/ui/text-width";
 import { space } from "@/ui/theme";
+import type { Answer, Row } from "./answer";
 import { codeWidth, ROW_ICON, type RowMetrics } from "./metrics";
 
-export interface RowFaceProps {
-  entry: SpeedDial | undefined;
-  detail: string;
-  typed: string;
-  longestCode: number;
-  /** The head of a card, whose number stands under its name. */
-  isHead: boolean;
+interface RowFaceProps {
+  ofRow: (select: (row: Row, answer: Answer) => Look) => Live;
   metrics: RowMetrics;
 }
 
-/** Numbers differ at their end, so that is the part to keep of one that does not fit. */
-function shorten(detail: string, entry: SpeedDial | undefined, ems: number): string {
-  const isCut = entry && detail.startsWith(entry.phone) && emWidth(entry.phone) > ems;
-  return isCut ? `…${entry.phoneDigits.slice(-4)}` : detail;
+/** The code before the typed digits, those digits, and the rest. */
+function splitCode({ entry: { code } }: Row, answer: Answer): string[] {
+  const start = code.indexOf(answer.code);
+  if (start < 0) return [code];
+  return [code.slice(0, start), answer.code, code.slice(start + answer.code.length)];
 }
 
 /** A match's code, with the typed digits in a heavier weight, its name and what tells it apart. */
-export function RowFace({ entry, detail, typed, longestCode, isHead, metrics }: RowFaceProps) {
+export function RowFace({ ofRow, metrics }: RowFaceProps) {
   const { isStacked, isNarrow, textSize, smallSize } = metrics;
-  const code = entry?.code ?? "";
-  const codeSize = isStacked ? smallSize : textSize;
-  const mark = code.includes(typed) ? typed : "";
-  const start = code.indexOf(mark);
-  const minWidth = codeWidth(isStacked ? code.length : longestCode, codeSize);
-  const beside = minWidth + space.sm + (isNarrow ? 0 : ROW_ICON + space.sm);
-  const detailEms = (metrics.width - 2 * metrics.padding - beside) / smallSize;
+  const code = { digits: true, size: isStacked ? smallSize : textSize };
+  const lineWidth = metrics.width - 2 * metrics.padding - (isNarrow ? 0 : ROW_ICON + space.sm);
+
+  function widthOfCode({ entry }: Row, { longestCode }: Answer): number {
+    return codeWidth(isStacked ? entry.code.length : longestCode, code.size);
+  }
+
+  function detailLook(row: Row, answer: Answer): Look {
+    const { detail, entry } = row;
+    const room = lineWidth - widthOfCode(row, answer) - space.sm;
+    // Numbers differ at their end, so that is the part to keep of one that does not fit.
+    const isCut =
+      isStacked && detail.startsWith(entry.phone) && emWidth(entry.phone) * smallSize > room;
+    return {
+      text: isCut ? `…${entry.phoneDigits.slice(-4)}` : detail,
+      width: row.isHead && !isStacked ? "100%" : undefined,
+    };
+  }
 
   const codeText = (
-    <Text digits size={codeSize} tone="muted" style={[styles.code, { minWidth }]}>
-      {code.slice(0, start)}
-      <Text digits testID={mark ? "mark" : undefined} size={codeSize} weight="medium">
-        {mark}
-      </Text>
-      {code.slice(start + mark.length)}
-    </Text>
+    <LiveText
+      {...code}
+      live={ofRow((row, answer) => ({
+        text: splitCode(row, answer)[0],
+        minWidth: widthOfCode(row, answer),
+      }))}
+      tone="muted"
+      style={styles.code}
+    >
+      <LiveText
+        {...code}
+        testID="typed"
+        weight="medium"
+        live={ofRow((row, answer) => ({ text: splitCode(row, answer)[1] }))}
+      />
+      <LiveText
+        {...code}
+        tone="muted"
+        live={ofRow((row, answer) => ({ text: splitCode(row, answer)[2] }))}
+      />
+    </LiveText>
   );
   const nameText = (
-    <Text size={textSize} numberOfLines={metrics.nameLines} style={styles.words}>
-      {entry?.name}
-    </Text>
+    <LiveText
+      live={ofRow(({ entry }) => ({ text: entry.name }))}
+      size={textSize}
+      numberOfLines={metrics.nameLines}
+      style={styles.words}
+    />
   );
   const detailText = (
-    <Text
+    <LiveText
+      live={ofRow(detailLook)}
       size={smallSize}
       tone="muted"
       numberOfLines={1}
       style={[styles.words, isStacked && styles.wide]}
-    >
-      {shorten(detail, entry, detailEms)}
-    </Text>
+    />
   );
   const icon = !isNarrow && (
-    <CapTextScale at={1}>
-      <Icon name="call" size={isStacked ? Math.min(smallSize, ROW_ICON) : ROW_ICON} />
-    </CapTextScale>
+    <Icon isFixed name="call" size={isStacked ? Math.min(smallSize, ROW_ICON) : ROW_ICON} />
   );
 
   if (isStacked) {
@@ -79,7 +100,7 @@ export function RowFace({ entry, detail, typed, longestCode, isHead, metrics }: 
   return (
     <>
       {codeText}
-      <View style={[styles.wide, !isHead && styles.line]}>
+      <View style={[styles.wide, styles.line]}>
         {nameText}
         {detailText}
       </View>

@@ -1,33 +1,18 @@
-import { StyleSheet } from "react-native";
 import { radius, space } from "@/ui/theme";
 import { CARD_EDGE } from "./arrange";
 import type { RowMetrics } from "./metrics";
 
-function build({ rowHeight, padding }: RowMetrics) {
-  return StyleSheet.create({
-    row: {
-      height: rowHeight,
-      flexDirection: "row",
-      alignItems: "center",
-      gap: space.md,
-      paddingHorizontal: padding,
-    },
-    // A card takes its margin out of the padding, so its text lines up with the rows below.
-    card: {
-      marginHorizontal: padding / 2,
-      marginVertical: CARD_EDGE - 1,
-      borderWidth: 1,
-      borderRadius: radius.md,
-    },
-    inCard: { paddingHorizontal: padding / 2 - 1 },
-  });
+export function rowStyle({ rowHeight }: RowMetrics) {
+  return { height: rowHeight, flexDirection: "row", alignItems: "center", gap: space.md } as const;
 }
 
-const sheets = new WeakMap<RowMetrics, ReturnType<typeof build>>();
+export const CARD_CORNERS = { borderRadius: radius.md };
 
-/** Made once for a window and a text size, so that no keystroke resolves them again. */
-export function rowStyles(metrics: RowMetrics) {
-  const sheet = sheets.get(metrics) ?? build(metrics);
-  sheets.set(metrics, sheet);
-  return sheet;
+export function cardEdges({ padding }: RowMetrics) {
+  return { marginInline: padding / 2, marginBlock: CARD_EDGE - 1, borderWidth: 1 };
+}
+
+/** A card takes its margin out of the padding, so its text lines up with the rows below. */
+export function cardPadding({ padding }: RowMetrics): number {
+  return padding / 2 - 1;
 }

@@ -1,9 +1,11 @@
 import type { TFunction } from "i18next";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { isEmergencyCode } from "@/calling/emergency";
-import { useDial } from "@/dial/input/dial-store";
+import { dialer } from "@/dial/input/dial-store";
 import type { DialState } from "@/dial/input/dialer";
 import { CODE_LIMIT } from "@/model/code";
+import { afterFrame } from "@/ui/after-frame";
 import { Spoken } from "@/ui/spoken";
 
 function describe(t: TFunction, { code, isOverfull, matches, slip }: DialState): string {
@@ -28,6 +30,11 @@ function describe(t: TFunction, { code, isOverfull, matches, slip }: DialState):
 /** Tells a screen reader what each digit found. */
 export function SpokenMatch() {
   const { t } = useTranslation();
-  const dial = useDial((state) => state);
+  const [dial, setDial] = useState(dialer.state.getState);
+  // A frame later, so that drawing does not wait for it.
+  useEffect(
+    () => dialer.state.subscribe(() => afterFrame(() => setDial(dialer.state.getState()))),
+    [],
+  );
   return <Spoken title={t("tabs.dial")} text={describe(t, dial)} />;
 }

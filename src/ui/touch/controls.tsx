@@ -8,7 +8,7 @@ import { useLatest } from "./use-latest";
 const LayerContext = createContext("");
 
 /** Says whether the controls inside can be seen, without rendering them when that changes. */
-export const ShownContext = createContext({ current: true });
+export const ShownContext = createContext<() => boolean>(() => true);
 
 function noteLanding(event: GestureResponderEvent): void {
   const touch = touchOf(event);
@@ -25,20 +25,20 @@ export function TouchLayer(props: ViewProps) {
 }
 
 /** Makes the view that gets `view` as its ref known to the guard. */
-export function useControl(subject: unknown) {
+export function useControl(getSubject: () => unknown) {
   const view = useRef<View>(null);
   const layer = use(LayerContext);
   const isShown = use(ShownContext);
   const screen = use(NavigationContext);
-  const latestSubject = useLatest(subject);
+  const latestSubject = useLatest(getSubject);
 
   const control = useMemo<Control>(
     () => ({
       layer,
       stance() {
-        if (!view.current || !isShown.current || screen?.isFocused() === false) return null;
+        if (!view.current || !isShown() || screen?.isFocused() === false) return null;
         const { x, y } = view.current.getBoundingClientRect();
-        return { x, y, subject: latestSubject.current };
+        return { x, y, subject: latestSubject.current() };
       },
     }),
     [layer, isShown, screen, latestSubject],

@@ -1,6 +1,8 @@
-import { createContext, memo, use, useMemo, useState, type Ref } from "react";
+import { useMemo, useState } from "react";
 import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { UNCHANGING, type Live } from "@/ui/live/look";
+import { useLive } from "@/ui/live/use-live";
 import { opacity } from "@/ui/theme";
 import { useControl } from "./controls";
 import { trackFingers, type FingerListener, type TargetKind } from "./fingers";
@@ -8,43 +10,19 @@ import { touchlessProps } from "./pointer";
 import type { Control } from "./tap-guard";
 import { useLatest } from "./use-latest";
 
-export interface FingerTargetProps extends ViewProps, FingerListener {
+interface FingerTargetProps extends ViewProps, FingerListener {
   kind: TargetKind;
-  /** What it stands for, when that can change while it stays in place: a row's entry. */
+  /** What it stands for, when that can change while it stays in place. A live testID does as well. */
   subject?: unknown;
-  /** Places the whole target in its parent; `style` is for its face. */
+  /** Places the whole target in its parent; `style` and `live` are for its face. */
   frameStyle?: StyleProp<ViewStyle>;
-  /** Stays mounted, so that showing it again is cheap. */
-  isHidden?: boolean;
+  live?: Live;
 }
 
-interface SurfaceProps extends ViewProps, Pick<FingerTargetProps, "frameStyle"> {
-  view?: Ref<View>;
-}
-
-// The surface gets its props past the detector, which updates its native handler on every render.
-const SurfaceContext = createContext<SurfaceProps>({});
-
-// Two views, because Android gives no gesture to one that is marked disabled.
-function Surface() {
-  const { view, frameStyle, ...face } = use(SurfaceContext);
-  return (
-    <View ref={view} collapsable={false} style={frameStyle}>
-      <View accessible role="button" {...face} />
-    </View>
-  );
-}
-
-interface SensorProps {
-  kind: TargetKind;
-  control: Control;
-  listener: FingerListener;
-}
-
-const Sensor = memo(function Sensor({ kind, control, listener }: SensorProps) {
+/** A pan that never activates cancels no other gesture, and still reports each finger. */
+function gestureFor(kind: TargetKind, control: Control, listener: FingerListener) {
   const fingers = trackFingers(kind, control, listener);
-  // A pan that never activates cancels no other gesture, and still reports each finger.
-  const gesture = Gesture.Pan()
+  return Gesture.Pan()
     .manualActivation(true)
     .runOnJS(true)
     .shouldCancelWhenOutside(kind === "button")
@@ -53,16 +31,11 @@ const Sensor = memo(function Sensor({ kind, control, listener }: SensorProps) {
     .onTouchesUp(fingers.lift)
     .onTouchesCancelled(fingers.cancel)
     .onFinalize(fingers.cancel);
-  return (
-    <GestureDetector gesture={gesture} touchAction={kind === "row" ? "pan-y" : "none"}>
-      <Surface />
-    </GestureDetector>
-  );
-});
+}
 
-function tapAtOnce(listener: Required<FingerListener>): void {
+function tapAtOnce(listener: FingerListener): void {
   const finger = { at: performance.now() };
-  listener.onLand(finger);
+  listener.onLand?.(finger);
   listener.onEnd(finger, "lift");
 }
 
@@ -71,12 +44,13 @@ function tapAtOnce(listener: Required<FingerListener>): void {
  * reader or a hardware key counts as a finger that lands and lifts at once.
  */
 export function FingerTarget(props: FingerTargetProps) {
-  const { kind, subject, frameStyle, isHidden, onLand, onEnd, style, testID, ...face } = props;
-  const { view, control } = useControl(subject);
+  const { kind, subject, frameStyle, live = UNCHANGING, onLand, onEnd, style, ...face } = props;
+  const { view, control } = useControl(() => subject ?? live.get().testID);
+  const now = useLive(live, view);
   const [isHeld, setHeld] = useState(false);
   const latest = useLatest<FingerListener>({ onLand, onEnd });
 
-  const listener = useMemo<Required<FingerListener>>(
+  const listener = useMemo<FingerListener>(
     () => ({
       onLand(finger) {
         // A key animates itself, and must not render.
@@ -90,20 +64,23 @@ export function FingerTarget(props: FingerTargetProps) {
     }),
     [kind, latest],
   );
-  const touchless = useMemo(() => touchlessProps(() => tapAtOnce(listener)), [listener]);
+  const gesture = useMemo(() => gestureFor(kind, control, listener), [kind, control, listener]);
 
-  const surface = {
-    ...face,
-    ...touchless,
-    view,
-    testID: isHidden ? undefined : testID,
-    frameStyle: isHidden ? styles.hidden : frameStyle,
-    style: [styles.face, style, isHeld && styles.held],
-  };
+  // Two views, because Android gives no gesture to one that is marked disabled.
   return (
-    <SurfaceContext value={surface}>
-      <Sensor kind={kind} control={control} listener={listener} />
-    </SurfaceContext>
+    <GestureDetector gesture={gesture} touchAction={kind === "row" ? "pan-y" : "none"}>
+      <View collapsable={false} style={frameStyle}>
+        <View
+          ref={view}
+          accessible
+          role="button"
+          {...now}
+          {...face}
+          {...touchlessProps(() => tapAtOnce(listener))}
+          style={[styles.face, style, now.style, isHeld && styles.held]}
+        />
+      </View>
+    </GestureDetector>
   );
 }
 
@@ -116,5 +93,4 @@ const styles = StyleSheet.create({
   // What is inside can change under a finger, so it must not be what the finger holds.
   face: { flexGrow: 1, pointerEvents: "box-only", cursor: "pointer" },
   held: { opacity: opacity.pressed },
-  hidden: { display: "none" },
 });

@@ -8,7 +8,7 @@ export interface Touch extends Point {
 }
 
 /** Where a control stands, and what it stands for. */
-export interface Stance extends Point {
+interface Stance extends Point {
   subject: unknown;
 }
 
