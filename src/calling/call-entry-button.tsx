@@ -1,11 +1,12 @@
 import { useTranslation } from "react-i18next";
 import type { SpeedDial } from "@/model/records";
-import { Button } from "@/ui/button";
-import { radius } from "@/ui/theme";
+import { themedStyles } from "@/ui/appearance";
+import { Icon } from "@/ui/icon";
+import { Text } from "@/ui/text";
+import { radius, space } from "@/ui/theme";
+import { FingerTarget, whenTapped } from "@/ui/touch/finger-target";
 import { CallMessage } from "./call-message";
 import { calls, useCallProblem } from "./calls";
-
-const SHAPE = { minHeight: 56, borderRadius: radius.lg, userSelect: "none" } as const;
 
 interface CallEntryButtonProps {
   entry: SpeedDial;
@@ -14,19 +15,34 @@ interface CallEntryButtonProps {
 /** Calls one entry, and shows under itself what went wrong with a call to it. */
 export function CallEntryButton({ entry }: CallEntryButtonProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const problem = useCallProblem(entry.id);
   return (
     <>
-      <Button
+      <FingerTarget
+        kind="row"
         testID="call-entry"
-        variant="filled"
-        icon="call"
-        label={t("common.call")}
-        subject={entry}
-        onPress={() => void calls.call(entry)}
-        style={SHAPE}
-      />
+        style={styles.button}
+        {...whenTapped(() => void calls.call(entry))}
+      >
+        <Icon name="call" tone="onAccent" />
+        <Text weight="medium" tone="onAccent">
+          {t("common.call")}
+        </Text>
+      </FingerTarget>
       {problem && <CallMessage problem={problem} />}
     </>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  button: {
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.sm,
+    backgroundColor: colors.accent,
+    borderRadius: radius.lg,
+  },
+}));
