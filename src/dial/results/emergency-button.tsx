@@ -7,14 +7,9 @@ import { FittedText } from "@/ui/fitted-text";
 import { Icon } from "@/ui/icon";
 import { radius, space, TARGET } from "@/ui/theme";
 import { FingerTarget } from "@/ui/touch/finger-target";
-import type { FingerListener } from "@/ui/touch/fingers";
 import type { RowMetrics } from "./metrics";
 
 const ICON_SIZE = 28;
-
-export function dialing(number: string): FingerListener {
-  return aimingAt(() => ({ kind: "call", callee: bareNumber(number) }));
-}
 
 interface EmergencyButtonProps {
   number: string;
@@ -38,7 +33,7 @@ export function EmergencyButton({ number, height, metrics }: EmergencyButtonProp
       aria-label={t("dial.emergencyLabel", { number })}
       frameStyle={{ height, paddingVertical: margin, paddingHorizontal: padding / 2 }}
       style={[styles.button, { paddingHorizontal: inset }]}
-      {...dialing(number)}
+      {...aimingAt(() => ({ kind: "call", callee: bareNumber(number) }))}
     >
       {!isNarrow && <Icon isFixed name="call" tone="onDanger" size={ICON_SIZE} />}
       <View style={styles.words}>

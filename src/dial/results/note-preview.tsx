@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { openEntry } from "@/entries/open-entry";
 import { formatDay } from "@/i18n/dates";
 import type { SpeedDial } from "@/model/records";
 import { keepDigitOrder } from "@/notes/digit-order";
@@ -9,9 +8,9 @@ import { snugLine, wrapText } from "@/ui/fit";
 import { Icon } from "@/ui/icon";
 import { Text } from "@/ui/text";
 import { space } from "@/ui/theme";
-import { FingerTarget, whenTapped } from "@/ui/touch/finger-target";
 import { moreWidth, NOTE_GAP, type FittedNote, type FittedNotes } from "./fit-notes";
 import { smallSizeFor, type RowMetrics } from "./metrics";
+import { NotesLink } from "./notes-link";
 import { cardPadding } from "./row-styles";
 
 /** A pinned note has its pin. Another has its day, if that costs none of its words. */
@@ -47,21 +46,16 @@ interface NotePreviewProps {
   metrics: RowMetrics;
 }
 
-/** The lower part of a card. It opens the entry, and never calls. */
+/** The lower part of a card. */
 export function NotePreview({ entry, notes, metrics }: NotePreviewProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { shown, hiddenCount, height } = notes;
   if (shown.length === 0) return null;
   return (
-    <FingerTarget
-      kind="row"
-      testID="dial-notes"
-
-      subject={entry.id}
-      accessibilityHint={t("dial.opensEntry")}
+    <NotesLink
+      entryId={entry.id}
       style={[styles.preview, { height, paddingHorizontal: cardPadding(metrics) }]}
-      {...whenTapped(() => openEntry(entry.id))}
     >
       <View style={styles.notes}>
         {shown.map((fitted, position) => (
@@ -77,7 +71,7 @@ export function NotePreview({ entry, notes, metrics }: NotePreviewProps) {
           {`${t("dial.more", { total: hiddenCount })}\u00a0›`}
         </Text>
       )}
-    </FingerTarget>
+    </NotesLink>
   );
 }
 
