@@ -95,6 +95,7 @@ test("a failure shows on its own entry's Detail only, and goes with that entry",
 test("the region's emergency number is offered, and a screen reader hears it first", async () => {
   phone.region = "BR";
   type("190");
+  await wait();
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     "Emergency 1 9 0: open the phone's dialer. Bakery, closest match for 1 9 0",
   );

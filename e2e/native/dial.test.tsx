@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { AccessibilityInfo, Platform } from "react-native";
+import { AccessibilityInfo, Platform, StyleSheet } from "react-native";
 import { Key } from "@/dial/pad/key";
 import { land, roll } from "./fingers";
 import { phone } from "./phone";
@@ -15,12 +15,13 @@ const [TICK, THUD] = Platform.select({
 
 beforeEach(() => launchWith([ANA]));
 
-test("each finger down enters a digit, is announced, and re-renders no key", () => {
+test("each finger down enters a digit, is announced, and re-renders no key", async () => {
   expect(Key).toHaveBeenCalled();
   Key.mockClear();
   land("key-2");
   land("key-2");
   expect(typedCode()).toBe("22");
+  await wait();
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     "Ana Ruiz, exact match for 2 2",
   );
@@ -45,7 +46,7 @@ test("the Exact badge says that its border is solid, after a dashed Closest", ()
     type("2");
     let view = screen.getByText(badge);
     while (view.type !== "View") view = view.parent;
-    return Object.assign({}, ...view.props.style).borderStyle;
+    return StyleSheet.flatten(view.props.style).borderStyle;
   });
   expect(styles).toEqual(["dashed", "solid"]);
 });

@@ -9,7 +9,7 @@ const [DOWN, UP, CANCELLED] = [1, 3, 4];
 const fingersOn = new Map();
 
 /** Puts a finger on a control, and returns the ways for it to end. */
-export function land(testId) {
+export function land(testId, { pageX = 0, pageY } = {}) {
   let element = screen.getByTestId(testId);
   while (!element.props.gesture) element = element.parent;
   const { handlerTag } = element.props.gesture;
@@ -17,7 +17,7 @@ export function land(testId) {
   fingersOn.set(handlerTag, down);
 
   const id = [0, 1, 2].find((free) => !down.has(free));
-  const finger = { id, absoluteX: 0, absoluteY: 100 * handlerTag };
+  const finger = { id, absoluteX: pageX, absoluteY: pageY ?? 100 * handlerTag };
 
   function send(eventType) {
     const touches = { changedTouches: [finger], allTouches: [...down.values()] };

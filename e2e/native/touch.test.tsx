@@ -18,26 +18,34 @@ function hold(testId, nativeEvent = HERE) {
   };
 }
 
+function holdCall(point = HERE) {
+  const finger = land("call-entry", point);
+  return async () => {
+    finger.lift();
+    await wait(200);
+  };
+}
+
 beforeEach(() => launchWith([ANA]));
 
 test("a double tap on a List row does not call from the Detail that it opens", async () => {
   await tapId("tab-list");
   await hold("entry-22")();
-  await hold("call-entry")();
+  await holdCall()();
   expect(dialed()).toEqual([]);
-  await hold("call-entry", ELSEWHERE)();
+  await holdCall(ELSEWHERE)();
   expect(dialed()).toEqual(["+12025550143"]);
 });
 
 test("a button whose entry changes under the finger does nothing", async () => {
   await tapId("tab-list");
   await tapId("entry-22");
-  const lift = hold("call-entry");
+  const lift = holdCall();
   const [ana] = appStore.state.getState().entries.values();
   await act(() => appStore.write(() => ({ putEntries: [{ ...ana, phone: "5550100" }] })));
   await lift();
   expect(dialed()).toEqual([]);
-  await hold("call-entry")();
+  await holdCall()();
   expect(dialed()).toEqual(["5550100"]);
 });
 

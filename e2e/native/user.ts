@@ -64,5 +64,5 @@ export async function call(code) {
 }
 
 export function typedCode() {
-  return screen.getByTestId("code-display").props.children;
+  return screen.getByTestId("code-display").props.children.join("");
 }

@@ -22,6 +22,7 @@ export function CallEntryButton({ entry }: CallEntryButtonProps) {
       <FingerTarget
         kind="row"
         testID="call-entry"
+        subject={entry}
         style={styles.button}
         {...whenTapped(() => void calls.call(entry))}
       >

@@ -5,14 +5,14 @@ import { UNCHANGING, type Live } from "@/ui/live/look";
 import { useLive } from "@/ui/live/use-live";
 import { opacity } from "@/ui/theme";
 import { useControl } from "./controls";
-import { trackFingers, type FingerListener, type TargetKind } from "./fingers";
+import { trackFingers, type Finger, type FingerListener, type TargetKind } from "./fingers";
 import { touchlessProps } from "./pointer";
 import type { Control } from "./tap-guard";
 import { useLatest } from "./use-latest";
 
 interface FingerTargetProps extends ViewProps, FingerListener {
   kind: TargetKind;
-  /** What it stands for, when that can change while it stays in place. A live testID does as well. */
+  /** What it stands for, when that can change while it stays in place. A change cancels its fingers. */
   subject?: unknown;
   /** Places the whole target in its parent; `style` and `live` are for its face. */
   frameStyle?: StyleProp<ViewStyle>;
@@ -48,22 +48,26 @@ export function FingerTarget(props: FingerTargetProps) {
   const { view, control } = useControl(() => subject ?? live.get().testID);
   const now = useLive(live, view);
   const [isHeld, setHeld] = useState(false);
-  const latest = useLatest<FingerListener>({ onLand, onEnd });
+  const latest = useLatest({ subject, onLand, onEnd });
 
-  const listener = useMemo<FingerListener>(
-    () => ({
+  const listener = useMemo<FingerListener>(() => {
+    const subjects = new WeakMap<Finger, unknown>();
+    return {
       onLand(finger) {
         // A key animates itself, and must not render.
         if (kind !== "key") setHeld(true);
+        subjects.set(finger, latest.current.subject);
         latest.current.onLand?.(finger);
       },
       onEnd(finger, end) {
         if (kind !== "key") setHeld(false);
-        latest.current.onEnd(finger, end);
+        latest.current.onEnd(
+          finger,
+          subjects.get(finger) === latest.current.subject ? end : "cancel",
+        );
       },
-    }),
-    [kind, latest],
-  );
+    };
+  }, [kind, latest]);
   const gesture = useMemo(() => gestureFor(kind, control, listener), [kind, control, listener]);
 
   // Two views, because Android gives no gesture to one that is marked disabled.
