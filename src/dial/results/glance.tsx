@@ -11,7 +11,7 @@ import { NoteLines } from "./note-preview";
 interface GlanceProps {
   entry: SpeedDial;
   caption?: string;
-  note: Note;
+  note: Note | undefined;
   height: number;
   metrics: RowMetrics;
 }
@@ -27,7 +27,7 @@ export function Glance({ entry, caption, note, height, metrics }: GlanceProps) {
         {`${entry.code} ${entry.name}`}
         {caption !== undefined && ` · ${caption}`}
       </Text>
-      <NoteLines {...fitNote(note, room, textSize)} />
+      {note && <NoteLines {...fitNote(note, room, textSize)} />}
     </NotesLink>
   );
 }

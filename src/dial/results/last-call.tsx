@@ -63,7 +63,8 @@ export function LastCall({ entry, height, metrics }: LastCallProps) {
     </FingerTarget>
   );
 
-  if (notes[0] && !fitsCard(height, metrics)) {
+  const fits = notes.length > 0 ? fitsCard(height, metrics) : height >= metrics.rowHeight;
+  if (!fits) {
     return (
       <View testID="last-call" style={styles.low}>
         <Glance
