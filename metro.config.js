@@ -2,6 +2,9 @@ const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
 
+// The browser build has the version written into it, and a cached copy would keep the old one.
+config.cacheVersion = require("./package.json").version;
+
 // The browser build runs SQLite as WebAssembly.
 config.resolver.assetExts.push("wasm");
 
