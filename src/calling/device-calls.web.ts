@@ -1,4 +1,4 @@
 import { promptedCalls } from "./call-service";
 import { openTel } from "./open-tel";
 
-export const deviceCalls = promptedCalls(openTel);
+export const deviceCalls = promptedCalls((number) => openTel(number).catch(() => "unsupported"));
