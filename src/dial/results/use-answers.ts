@@ -27,10 +27,10 @@ function createAnswers(setting: Setting) {
   function publish(): void {
     const answer = current();
     state.setState({ now: answer });
-    // A microtask, so that the time is taken after React has drawn it.
-    queueMicrotask(() => {
-      drawings = [{ answer, since: performance.now() }, ...drawings.slice(0, REMEMBERED)];
-    });
+    const drawing = { answer, since: performance.now() };
+    drawings = [drawing, ...drawings.slice(0, REMEMBERED)];
+    // React draws in a microtask of its own, which on a slow phone ends much later.
+    queueMicrotask(() => (drawing.since = performance.now()));
     cancelSettling?.();
     cancelSettling = afterFrame(() => state.setState({ settled: answer }));
   }
