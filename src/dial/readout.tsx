@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from "react";
+import { memo, useDeferredValue, useMemo, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { CallMessage } from "@/calling/call-message";
 import { useCallProblem } from "@/calling/calls";
@@ -41,6 +41,8 @@ export const Readout = memo(function Readout({ layout, labels }: ReadoutProps) {
   const wouldLend = layout.isTight && (isEmpty || problem !== null);
   const isLent = useDial(({ code }) => wouldLend && code === "");
   const height = metrics.height - (problem ? messageHeight : 0);
+  // The keys come first at start-up.
+  const isStarted = useDeferredValue(true, false);
   const AtRest = isEmpty ? EmptyDial : CodeList;
   const messageScale = clamp(layout.resultsHeight / ROOM_FOR_STACKED_MESSAGE, 1, PINNED_SCALE);
   return (
@@ -49,7 +51,9 @@ export const Readout = memo(function Readout({ layout, labels }: ReadoutProps) {
         <View style={styles.results}>
           <Matches labels={labels} metrics={metrics} height={height} />
           <Pane live={WITHOUT_CODE}>
-            <AtRest metrics={metrics} height={height + (wouldLend ? layout.codeHeight : 0)} />
+            {(isStarted || isEmpty) && (
+              <AtRest metrics={metrics} height={height + (wouldLend ? layout.codeHeight : 0)} />
+            )}
           </Pane>
         </View>
         {problem && (

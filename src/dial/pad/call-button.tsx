@@ -105,7 +105,7 @@ const useStyles = themedStyles((colors) => ({
     position: "absolute",
     bottom: "100%",
     end: space.md,
-    marginBottom: -5,
+    marginBottom: -2,
     paddingHorizontal: space.sm,
     backgroundColor: colors.page,
     borderWidth: 1,
