@@ -24,10 +24,14 @@ export function hasBesidePhone(text: string, words: string[]): boolean {
 export function keepHaving(texts: readonly string[], places: Places, term: Term): Places {
   const typed = term.words.join(" ");
   if (term.kind === "number" && typed !== term.digits) {
+    const { digits, words } = term;
+    const firstWord = words[0] ?? "";
     return places.filter((place) => {
       const text = texts[place] ?? "";
-      const phoneDigits = text.slice(0, text.indexOf("\n"));
-      return phoneDigits.includes(term.digits) || hasBesidePhone(text, term.words);
+      const at = text.indexOf(digits);
+      if (at >= 0 && at < text.indexOf(AFTER_PHONE)) return true;
+      // Most texts fail on the first word, which is cheaper to ask about.
+      return text.includes(firstWord) && hasBesidePhone(text, words);
     });
   }
   const pattern = term.kind === "word" && term.pattern;
