@@ -31,19 +31,21 @@ interface ReadoutProps {
 /** Everything that answers the keys: the results, a call's message and the code display. */
 export const Readout = memo(function Readout({ layout, labels }: ReadoutProps) {
   const styles = useStyles();
-
   const metrics = useMemo(() => measureRows(layout), [layout]);
   const isEmpty = useDirectory((directory) => directory.entries.size === 0);
   const problem = useCallProblem();
   const [messageHeight, setMessageHeight] = useState(0);
 
   // With no code to show, the display lends its room where results have none to spare.
-  const wouldLend = layout.isTight && (isEmpty || problem !== null);
+  const wouldLend = problem ? layout.isTight || metrics.isNarrow : layout.isTight && isEmpty;
   const isLent = useDial(({ code }) => wouldLend && code === "");
   const height = metrics.height - (problem ? messageHeight : 0);
   // The keys come first at start-up.
   const isStarted = useDeferredValue(true, false);
-  const AtRest = isEmpty ? EmptyDial : CodeList;
+  const atRest = {
+    metrics,
+    height: Math.max(LEAST_RESULTS, height + (wouldLend ? layout.codeHeight : 0)),
+  };
   const messageScale = clamp(layout.resultsHeight / ROOM_FOR_STACKED_MESSAGE, 1, PINNED_SCALE);
   return (
     <>
@@ -51,9 +53,8 @@ export const Readout = memo(function Readout({ layout, labels }: ReadoutProps) {
         <View style={styles.results}>
           <Matches labels={labels} metrics={metrics} height={height} />
           <Pane live={WITHOUT_CODE}>
-            {(isStarted || isEmpty) && (
-              <AtRest metrics={metrics} height={height + (wouldLend ? layout.codeHeight : 0)} />
-            )}
+            {isEmpty && <EmptyDial {...atRest} />}
+            {!isEmpty && isStarted && <CodeList {...atRest} hasCounter={!wouldLend} />}
           </Pane>
         </View>
         {problem && (

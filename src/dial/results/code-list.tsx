@@ -23,10 +23,11 @@ function firstInListOrder(index: CodeIndex): readonly SpeedDial[] {
 interface CodeListProps {
   metrics: RowMetrics;
   height: number;
+  hasCounter: boolean;
 }
 
 /** With no code typed: the last call, then every code with its name. */
-export const CodeList = memo(function CodeList({ metrics, height }: CodeListProps) {
+export const CodeList = memo(function CodeList({ metrics, height, hasCounter }: CodeListProps) {
   const list = useRef<FlatList<SpeedDial>>(null);
   const index = useDirectory((directory) => directory.index);
   const total = useDirectory((directory) => directory.entries.size);
@@ -50,6 +51,7 @@ export const CodeList = memo(function CodeList({ metrics, height }: CodeListProp
   }
 
   const { rowHeight } = metrics;
+  const viewHeight = hasCounter ? height - metrics.counterHeight : height;
   const longestCode = index.findLast((shelf) => shelf.entries.length > 0)?.length ?? 0;
   const columns = countColumns(longestCode, metrics);
   const cell = { longestCode, width: metrics.width / columns, metrics };
@@ -61,9 +63,7 @@ export const CodeList = memo(function CodeList({ metrics, height }: CodeListProp
 
   const header = (
     <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
-      {lastCalled && (
-        <LastCall entry={lastCalled} height={height - metrics.counterHeight} metrics={metrics} />
-      )}
+      {lastCalled && <LastCall entry={lastCalled} height={viewHeight} metrics={metrics} />}
     </View>
   );
   return (
@@ -88,8 +88,8 @@ export const CodeList = memo(function CodeList({ metrics, height }: CodeListProp
         onScroll={follow}
         ListHeaderComponent={header}
       />
-      {countBelow(height) > 0 && (
-        <MoreRows total={countBelow(offset + height - metrics.counterHeight)} metrics={metrics} />
+      {hasCounter && countBelow(height) > 0 && (
+        <MoreRows total={countBelow(offset + viewHeight)} metrics={metrics} />
       )}
     </>
   );

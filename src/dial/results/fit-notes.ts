@@ -32,7 +32,7 @@ export function moreWidth({ isStacked, smallSize }: RowMetrics): number {
   return isStacked ? 0 : 5.5 * smallSize;
 }
 
-/** A note shrinks before an ordinary word of it breaks. It also shrinks before it is cut, where its lines are short. */
+/** A note shrinks before an ordinary word breaks and, where lines are short, before it is cut. */
 export function fitNote(note: Note, room: Box, wanted: number): FittedNote {
   const line = note.text.slice(0, LONGEST_SEEN).replace(/\s+/g, " ");
   const text = note.text.length > LONGEST_SEEN ? `${line}…` : line;

@@ -44,7 +44,7 @@ function createAnswers(setting: Setting) {
     return () => stops.forEach((stop) => stop());
   }
 
-  /** What was on screen at a moment. A slow phone gets to a touch after it has drawn the digits before it. */
+  /** What was on screen at a moment. A slow phone draws again before it gets to a touch. */
   function drawnAt(moment: number): Answer | undefined {
     return drawings.find(({ since }) => since <= moment)?.answer;
   }
