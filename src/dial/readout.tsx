@@ -17,7 +17,7 @@ import { Matches } from "./results/matches";
 import { measureRows } from "./results/metrics";
 import type { Labels } from "./use-labels";
 
-// A call's message leaves this much, for the last call's name and the start of its first note.
+// The plea for permission leaves this much, for the last call's name and its first note.
 const LEAST_RESULTS = 36;
 const ROOM_FOR_STACKED_MESSAGE = 260;
 
@@ -50,7 +50,7 @@ export const Readout = memo(function Readout({ layout, labels }: ReadoutProps) {
   return (
     <>
       <View style={[styles.fill, isLent && styles.lent]}>
-        <View style={styles.results}>
+        <View style={[styles.fill, problem?.kind === "denied" && styles.kept]}>
           <Matches labels={labels} metrics={metrics} height={height} />
           <Pane live={WITHOUT_CODE}>
             {isEmpty && <EmptyDial {...atRest} />}
@@ -77,6 +77,6 @@ const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   // With no display between them, the message's button, which calls, stays away from the keys.
   lent: { flexDirection: "column-reverse" },
-  results: { flex: 1, minHeight: LEAST_RESULTS },
+  kept: { minHeight: LEAST_RESULTS },
   message: { flexGrow: 0, borderTopColor: colors.hairline, borderTopWidth: 1 },
 }));

@@ -14,6 +14,7 @@ import { space, typeSize } from "@/ui/theme";
 const TRACKING = 3;
 const FULL_CODE_EMS = emWidth("0".repeat(CODE_LIMIT));
 const LEAST_HINT_WIDTH = 64;
+const COUNTER_WIDTH = 80;
 const SIZE_ABOVE_HINT = 22;
 
 const CODE = follow(dialer.state, ({ code }) => ({ text: code }));
@@ -30,6 +31,8 @@ export function CodeDisplay({ width, height }: Box) {
   );
   const sideWidth = (room - size * FULL_CODE_EMS) / 2 - space.xs;
   const isHintBeside = sideWidth >= LEAST_HINT_WIDTH;
+  // Clear of the count of hidden rows, which stands here in a low window.
+  const promptWidth = width - (isHintBeside ? 2 * COUNTER_WIDTH : space.sm);
   const codeSize = isOverfull && !isHintBeside ? Math.min(size, SIZE_ABOVE_HINT) : size;
   return (
     <View style={[styles.display, { height }]}>
@@ -43,7 +46,7 @@ export function CodeDisplay({ width, height }: Box) {
       {height > 0 && (
         <LiveView live={PROMPT} style={styles.prompt}>
           <FittedText
-            box={{ width: width - space.sm, height: Math.min(height, 34) }}
+            box={{ width: promptWidth, height: Math.min(height, 34) }}
             tone="muted"
             style={styles.hint}
           >
