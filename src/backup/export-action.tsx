@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { blameFullStorage } from "@/storage/full-storage";
 import { appStore } from "@/store/app-store";
+import { isListEmpty } from "@/store/directory";
 import { Button } from "@/ui/button";
 import { FailureMessage } from "@/ui/failure-message";
 import { Message } from "@/ui/message";
@@ -29,7 +30,7 @@ export function ExportAction() {
     setOutcome(null);
     setBrokenLimit(null);
     const directory = appStore.state.getState();
-    if (directory.entries.size === 0) return setOutcome({ kind: "nothingToExport" });
+    if (isListEmpty(directory)) return setOutcome({ kind: "nothingToExport" });
     // Lets the spinner reach the screen before a long list is written out.
     await new Promise((done) => setTimeout(done));
     const file = writeBackup(directory, new Date());

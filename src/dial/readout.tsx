@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native";
 import { CallMessage } from "@/calling/call-message";
 import { useCallProblem } from "@/calling/calls";
 import { useDirectory } from "@/store/app-store";
+import { isListEmpty } from "@/store/directory";
 import { CapTextScale, themedStyles } from "@/ui/appearance";
 import { clamp } from "@/ui/fit";
 import { follow } from "@/ui/live/look";
@@ -32,7 +33,7 @@ interface ReadoutProps {
 export const Readout = memo(function Readout({ layout, labels }: ReadoutProps) {
   const styles = useStyles();
   const metrics = useMemo(() => measureRows(layout), [layout]);
-  const isEmpty = useDirectory((directory) => directory.entries.size === 0);
+  const isEmpty = useDirectory(isListEmpty);
   const problem = useCallProblem();
   const [messageHeight, setMessageHeight] = useState(0);
 

@@ -26,6 +26,10 @@ export function emptyDirectory(settings: Settings = {}): Directory {
   return { entries: new Map(), index: EMPTY_INDEX, notes: [], drafts: [], settings };
 }
 
+export function isListEmpty({ entries }: Directory): boolean {
+  return entries.size === 0;
+}
+
 /** Newest first, pinned or not. The newest is the one stored last, whatever its date. */
 export function notesOf(directory: Pick<Directory, "notes">, entryId: string): readonly Note[] {
   return itemsOf(directory.notes, entryId);

@@ -6,7 +6,7 @@ import type { ConflictChoice, ImportMode } from "@/backup/import-plan";
 import type { Backup } from "@/backup/reading/read-backup";
 import { useProgress } from "@/backup/use-progress";
 import { describeFailure } from "@/i18n/describe-failure";
-import type { Directory } from "@/store/directory";
+import { isListEmpty, type Directory } from "@/store/directory";
 import { CapTextScale } from "@/ui/appearance";
 import { Button, shareRow } from "@/ui/button";
 import { Choices } from "@/ui/choices";
@@ -72,7 +72,7 @@ export function ImportPreview({ backup, directory, onImport, ...props }: ImportP
     <>
       <Button
         testID="import-replace"
-        variant={directory.entries.size > 0 ? "danger" : "outlined"}
+        variant={isListEmpty(directory) ? "outlined" : "danger"}
         label={t("preview.replaceAll")}
         disabled={apply.isPending}
         onPress={() => apply.run("replaceAll")}
