@@ -1,5 +1,5 @@
 import { useWindowDimensions } from "react-native";
-import type { CodeIndex } from "@/model/code-index";
+import { longestCodeLength, type CodeIndex } from "@/model/code-index";
 import { useTypography } from "@/ui/text";
 import { COLUMN_WIDTH, space } from "@/ui/theme";
 
@@ -12,8 +12,9 @@ const NAME_EMS = 8;
 export function useCodeWidth(index: CodeIndex): number | null {
   const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.lg;
   const { fontSize } = useTypography({});
-  const lengths = index.filter((shelf) => shelf.entries.length > 0).map((shelf) => shelf.length);
-  const codeWidth = Math.ceil(Math.max(FEWEST_DIGITS, ...lengths) * DIGIT_EMS * fontSize);
+  const codeWidth = Math.ceil(
+    Math.max(FEWEST_DIGITS, longestCodeLength(index)) * DIGIT_EMS * fontSize,
+  );
   const hasColumns = room - codeWidth - space.md >= NAME_EMS * fontSize;
   return hasColumns ? codeWidth : null;
 }

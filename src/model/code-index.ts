@@ -51,6 +51,10 @@ export function updateIndex(index: CodeIndex, { removed, added }: IndexUpdate): 
   });
 }
 
+export function longestCodeLength(index: CodeIndex): number {
+  return index.findLast((shelf) => shelf.entries.length > 0)?.length ?? 0;
+}
+
 export function findByCode(index: CodeIndex, code: string): SpeedDial | null {
   const entries = index[code.length - 1]?.entries ?? [];
   const entry = entries[lowerBound(entries, code)];

@@ -3,7 +3,7 @@ import { FlatList, View, type NativeScrollEvent, type NativeSyntheticEvent } fro
 import { useStore } from "zustand";
 import { calls } from "@/calling/calls";
 import { dialer } from "@/dial/input/dial-store";
-import { inListOrder, type CodeIndex } from "@/model/code-index";
+import { longestCodeLength, inListOrder, type CodeIndex } from "@/model/code-index";
 import type { SpeedDial } from "@/model/records";
 import { useDirectory, useEntry } from "@/store/app-store";
 import { READABLE_SHARE } from "./arrange";
@@ -52,7 +52,7 @@ export const CodeList = memo(function CodeList({ metrics, height, hasCounter }: 
 
   const { rowHeight } = metrics;
   const viewHeight = hasCounter ? height - metrics.counterHeight : height;
-  const longestCode = index.findLast((shelf) => shelf.entries.length > 0)?.length ?? 0;
+  const longestCode = longestCodeLength(index);
   const columns = countColumns(longestCode, metrics);
   const cell = { longestCode, width: metrics.width / columns, metrics };
 
