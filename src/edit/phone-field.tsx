@@ -4,7 +4,7 @@ import { StyleSheet, View, type LayoutChangeEvent, type LayoutRectangle } from "
 import { deviceRegions } from "@/calling/device-regions";
 import { Button } from "@/ui/button";
 import { Field } from "@/ui/field";
-import { wrapText } from "@/ui/fit";
+import { countLines } from "@/ui/fit";
 import { Message } from "@/ui/message";
 import { useTypography } from "@/ui/text";
 import { space } from "@/ui/theme";
@@ -28,10 +28,7 @@ export function PhoneField({ form, onKeepExtension, onRemark, ...field }: PhoneF
   const [regions] = useState(deviceRegions);
   const { fontSize, lineHeight } = useTypography({});
   const [width, setWidth] = useState(Infinity);
-  const lines = form.values.phone
-    .slice(0, MOST_MEASURED)
-    .split("\n")
-    .reduce((count, line) => count + wrapText(line, (width - FRAME) / fontSize).lines, 0);
+  const lines = countLines(form.values.phone.slice(0, MOST_MEASURED), (width - FRAME) / fontSize);
   const height = Math.min(lines, MOST_LINES) * lineHeight + FRAME;
 
   const offered = typedExtension(form);

@@ -44,6 +44,11 @@ export function wrapText(text: string, lineEms: number) {
   return { lines, breaksWord };
 }
 
+/** As `wrapText` counts, for text that has line breaks of its own. */
+export function countLines(text: string, lineEms: number): number {
+  return text.split("\n").reduce((sum, part) => sum + wrapText(part, lineEms).lines, 0);
+}
+
 /** Text first wraps as far as its box allows, then shrinks, and only then is cut. */
 export function fitText(text: string, box: Box, wanted: number): Fit {
   const width = emWidth(text);

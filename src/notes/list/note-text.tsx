@@ -5,7 +5,7 @@ import { keepDigitOrder } from "@/notes/digit-order";
 import { RevealContext } from "@/notes/viewport";
 import { marksIn } from "@/search/marks";
 import { Button } from "@/ui/button";
-import { wrapText } from "@/ui/fit";
+import { countLines } from "@/ui/fit";
 import { MarkedText } from "@/ui/marked-text";
 import { useTypography } from "@/ui/text";
 import { space } from "@/ui/theme";
@@ -27,11 +27,6 @@ interface NoteTextProps extends Reading {
 const FOLD_ABOVE_LINES = 8;
 const FOLDED_LINES = 4;
 
-/** An estimate, so that a row has its final height in the frame it appears in. */
-function estimateLines(text: string, lineEms: number): number {
-  return text.split("\n").reduce((sum, part) => sum + wrapText(part, lineEms).lines, 0);
-}
-
 export function NoteText({ text, width, query, isFirstHit }: NoteTextProps) {
   const { t } = useTranslation();
   const reveal = use(RevealContext);
@@ -40,13 +35,14 @@ export function NoteText({ text, width, query, isFirstHit }: NoteTextProps) {
   const shown = keepDigitOrder(text);
   const marks = query ? marksIn(shown, query) : [];
   const [isUnfolded, setUnfolded] = useState(marks.length > 0);
-  const lines = estimateLines(text, lineEms);
+  // An estimate, so that a row has its final height in the frame it appears in.
+  const lines = countLines(text, lineEms);
   const isLong = lines > FOLD_ABOVE_LINES;
 
   const [markShare] = useState(() => {
     if (!isFirstHit) return null;
     const before = shown.slice(0, Math.min(...marks.map((mark) => mark.start)));
-    return (estimateLines(before, lineEms) - 0.5) / lines;
+    return (countLines(before, lineEms) - 0.5) / lines;
   });
   useEffect(() => {
     if (markShare !== null) reveal(block, markShare);
