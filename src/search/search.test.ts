@@ -40,6 +40,7 @@ const MORE = [
   { entry: { name: "علی\u200cرضا موسى" }, query: "عليرضا موسی", found: true },
   { entry: { name: "ﾄﾞﾗえもん" }, query: "どらエモン", found: true },
   { entry: { name: "ジョン・スミス" }, query: "じょんすみす", found: true },
+  { entry: { name: "ジャン゠リュック" }, query: "ジャン-リュック", found: true },
   { entry: { name: "たなか" }, query: "た.か", found: false },
   { entry: { name: "김미주" }, query: "김민", found: false },
   { entry: { name: "Bob", code: "305" }, query: "30", found: false },

@@ -1,0 +1,51 @@
+import { decompose, simplify } from "./plain-letters";
+
+interface Alphabet {
+  /** Each character of the learned blocks, and what it folds to. */
+  foldings: ReadonlyMap<string, string>;
+  /** Finds a character that folding changes, or might. */
+  changing: RegExp;
+}
+
+const BLOCK = 128;
+// Nothing folds to this, so a block folds in one call.
+const SEPARATOR = "<>";
+const HAN = rangeOf(0x3400, 0x9fff);
+const SURROGATES = rangeOf(0xd800, 0xdfff);
+
+const foldings = new Map<string, string>();
+let unchanged = HAN + SURROGATES;
+let alphabet = compile();
+
+/** For a pattern's character class. */
+export function rangeOf(first: number, last: number): string {
+  return [first, last].map((unit) => `\\u${unit.toString(16).padStart(4, "0")}`).join("-");
+}
+
+function compile(): Alphabet {
+  return { foldings, changing: new RegExp(`[^${unchanged}]`, "g") };
+}
+
+/**
+ * What folding does to the characters in use. Hermes tries a pattern's ranges one by one, so
+ * patterns name only the blocks of Unicode that some text has brought up.
+ */
+export function currentAlphabet(): Alphabet {
+  return alphabet;
+}
+
+export function learnBlockOf(character: string): void {
+  if (foldings.has(character)) return;
+  const first = character.charCodeAt(0) & -BLOCK;
+  const block = Array.from({ length: BLOCK }, (_, at) => String.fromCharCode(first + at));
+  const folded = simplify(decompose(block.join(SEPARATOR))).split(SEPARATOR);
+  let runStart = first;
+  for (const [at, member] of block.entries()) {
+    foldings.set(member, folded[at] ?? member);
+    if (folded[at] !== member) runStart = first + at + 1;
+    else if (at === BLOCK - 1 || folded[at + 1] !== block[at + 1]) {
+      unchanged += rangeOf(runStart, first + at);
+    }
+  }
+  alphabet = compile();
+}
