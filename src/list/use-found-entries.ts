@@ -3,9 +3,10 @@ import { useCallback, useMemo, useState } from "react";
 import { inListOrder } from "@/model/code-index";
 import type { SpeedDial } from "@/model/records";
 import { parseQuery, type Term } from "@/search/query";
-import { createSearch, type Search } from "@/search/search";
+import { createSearch, type Found, type Search } from "@/search/search";
 import { appStore } from "@/store/app-store";
 import type { Directory } from "@/store/directory";
+import { betweenFrames } from "./between-frames";
 
 interface Results {
   terms: Term[];
@@ -13,6 +14,9 @@ interface Results {
   /** False while a long list is still being read, and more may be found. */
   isComplete: boolean;
 }
+
+// Drawing more results after every piece would cost more than finding them.
+const REPORT_EVERY = 100;
 
 /** Follows the store only while in front, and only for entries and notes: a draft changes nothing. */
 export function useListedDirectory(): Directory {
@@ -31,31 +35,36 @@ export function useListedDirectory(): Directory {
   return directory;
 }
 
-/** Prepares the search between frames. It gives a new `find` whenever that can find more. */
-function usePreparation(search: Search, isAwaited: boolean): Pick<Search, "find"> {
-  const [progress, setProgress] = useState({ search, find: search.find });
+/** Carries a hunt on between frames, and then prepares for the next ones. */
+function useFound(search: Search, terms: Term[]): Found | null {
+  const begun = useMemo(() => {
+    const hunt = terms.length > 0 ? search.start(terms) : null;
+    return { hunt, found: hunt?.found() ?? null };
+  }, [search, terms]);
+  const [progress, setProgress] = useState(begun);
+  const { hunt, found } = progress.hunt === begun.hunt ? progress : begun;
   useFocusEffect(
     useCallback(() => {
-      let timer = setTimeout(function step() {
-        const work = search.prepareMore();
-        if (work === "read" && isAwaited) setProgress({ search, find: search.find });
-        if (work !== null) timer = setTimeout(step);
+      if (!hunt || found?.isComplete) return betweenFrames(search.prepareMore);
+      const reportAt = performance.now() + REPORT_EVERY;
+      return betweenFrames(() => {
+        if (hunt.lookFurther() && performance.now() < reportAt) return true;
+        setProgress({ hunt, found: hunt.found() });
+        return false;
       });
-      return () => clearTimeout(timer);
-    }, [search, isAwaited]),
+    }, [search, hunt, found]),
   );
-  return progress.search === search ? progress : search;
+  return found;
 }
 
 export function useFoundEntries(directory: Directory, query: string): Results {
   const search = useMemo(() => createSearch(directory), [directory]);
   const terms = useMemo(() => parseQuery(query), [query]);
-  const prepared = usePreparation(search, terms.length > 0);
+  const found = useFound(search, terms);
   return useMemo(() => {
     const all = inListOrder(directory.index);
-    if (terms.length === 0) return { terms, entries: all, isComplete: true };
-    const { places, isComplete } = prepared.find(terms);
-    const entries = places.map((place) => all[place]).filter((entry) => entry !== undefined);
-    return { terms, entries, isComplete };
-  }, [directory, prepared, terms]);
+    if (!found) return { terms, entries: all, isComplete: true };
+    const entries = found.places.map((place) => all[place]).filter((entry) => entry !== undefined);
+    return { terms, entries, isComplete: found.isComplete };
+  }, [directory, found, terms]);
 }

@@ -1,19 +1,24 @@
 import { decompose, simplify } from "./plain-letters";
 
-interface Alphabet {
+export interface Alphabet {
   /** Each character of the learned blocks, and what it folds to. */
   foldings: ReadonlyMap<string, string>;
   /** Finds a character that folding changes, or might. */
   changing: RegExp;
+  /** Finds a character outside those blocks, Han, Hangul's syllables and the commonest emoji. */
+  unknown: RegExp;
 }
 
 const BLOCK = 128;
 // Nothing folds to this, so a block folds in one call.
 const SEPARATOR = "<>";
 const HAN = rangeOf(0x3400, 0x9fff);
+const HANGUL = rangeOf(0xac00, 0xd7a3);
+const EMOJI = rangeOf(0xd83d, 0xd83d) + rangeOf(0xdc00, 0xdfff);
 const SURROGATES = rangeOf(0xd800, 0xdfff);
 
 const foldings = new Map<string, string>();
+let known = HAN + HANGUL + EMOJI;
 let unchanged = HAN + SURROGATES;
 let alphabet = compile();
 
@@ -23,7 +28,11 @@ export function rangeOf(first: number, last: number): string {
 }
 
 function compile(): Alphabet {
-  return { foldings, changing: new RegExp(`[^${unchanged}]`, "g") };
+  return {
+    foldings,
+    changing: new RegExp(`[^${unchanged}]`, "g"),
+    unknown: new RegExp(`[^${known}]`),
+  };
 }
 
 /**
@@ -47,5 +56,6 @@ export function learnBlockOf(character: string): void {
       unchanged += rangeOf(runStart, first + at);
     }
   }
+  known += rangeOf(first, first + BLOCK - 1);
   alphabet = compile();
 }

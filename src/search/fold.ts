@@ -2,7 +2,7 @@ import { currentAlphabet, learnBlockOf } from "./alphabet";
 import { decompose } from "./plain-letters";
 
 /** Besides spaces, these may be left out of a name. */
-const JOINERS = "'-・";
+export const JOINERS = "'-・";
 
 function findChanging(text: string, from: number): number {
   const { changing } = currentAlphabet();

@@ -1,18 +1,27 @@
 // Folding kana and Hangul in the stored text would touch nearly every character of it. So the
 // text stays as it is, and the query's word becomes a pattern of its spellings.
 
-const KANA = /[ぁ-ゖァ-ヶ]/g;
+/** The characters whose folding starts with a letter, and those that have it further on. */
+export interface Sources {
+  leading: string;
+  inner: string;
+}
+
+const KANA = /[ぁ-ゖァ-ヶ]/;
 const KANA_DISTANCE = "ア".charCodeAt(0) - "あ".charCodeAt(0);
 
 // A keyboard shows a consonant as the end of a syllable until a vowel moves it on to the next.
 const FINALS = "ᆨᆩᆫᆮᆯᆷᆸᆺᆻᆼᆽᆾᆿᇀᇁᇂ";
 const INITIALS = "ᄀᄁᄂᄃᄅᄆᄇᄉᄊᄋᄌᄎᄏᄐᄑᄒ";
+const UNFINISHED = /[\u1161-\u11c2]$/;
+const VOWEL = /^[\u1161-\u1175]/;
+const LAST_SYLLABLE = /[\u1100-\u1112](?:[\u1161-\u1175][\u11a8-\u11c2]?)?$/;
 // Letters that take two keys, each followed by those keys.
 const COMPOUNDS = "ᅪᅩᅡ ᅫᅩᅢ ᅬᅩᅵ ᅯᅮᅥ ᅰᅮᅦ ᅱᅮᅵ ᅴᅳᅵ ᆪᆨᆺ ᆬᆫᆽ ᆭᆫᇂ ᆰᆯᆨ ᆱᆯᆷ ᆲᆯᆸ ᆳᆯᆺ ᆴᆯᇀ ᆵᆯᇁ ᆶᆯᇂ ᆹᆸᆺ".split(" ");
 
-function inBothKana(letter: string): string {
+function inOtherKana(letter: string): string {
   const step = letter < "ァ" ? KANA_DISTANCE : -KANA_DISTANCE;
-  return `[${letter}${String.fromCharCode(letter.charCodeAt(0) + step)}]`;
+  return String.fromCharCode(letter.charCodeAt(0) + step);
 }
 
 function asInitial(letter: string): string {
@@ -29,11 +38,35 @@ function outcomesOf(letter: string): Set<string> {
   return outcomes;
 }
 
+/** The syllables whose letters start with these, as a range for a pattern. */
+function startingWith(letters: string): string {
+  const [lowest, highest] = ["ᅡ", "ᅵᇂ"].map((rest) => rest.slice(letters.length - 1));
+  return `${letters}${lowest}-${letters}${highest}`.normalize("NFC");
+}
+
+/** The Hangul syllables that a letter can come from, between the letters around it. */
+export function syllablesWith(before: string, letter: string, after: string): Sources {
+  const [letters] = LAST_SYLLABLE.exec(before + letter) ?? [];
+  if (!letters) return { leading: "", inner: UNFINISHED.test(letter) ? "가-힣" : "" };
+  if (letters !== letter) return { leading: "", inner: startingWith(letters) };
+  return { leading: startingWith(letter + (VOWEL.exec(after)?.[0] ?? "")), inner: "" };
+}
+
+/** For each UTF-16 unit of a folded word, everything that may stand for it in a folded text. */
+export function choicesOf(word: string): string[][] {
+  return word.split("").map((letter, at) => {
+    if (KANA.test(letter)) return [letter, inOtherKana(letter)];
+    return at === word.length - 1 && UNFINISHED.test(letter) ? [...outcomesOf(letter)] : [letter];
+  });
+}
+
 /** Null for a folded word that has only one spelling. */
 export function patternFor(word: string): RegExp | null {
-  const literal = word.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&");
-  const pattern = literal
-    .replace(KANA, inBothKana)
-    .replace(/[\u1161-\u11c2]$/, (letter) => `(?:${[...outcomesOf(letter)].join("|")})`);
-  return pattern === literal ? null : new RegExp(pattern);
+  if (!KANA.test(word) && !UNFINISHED.test(word)) return null;
+  const parts = choicesOf(word).map((choices) => {
+    const joined = choices.join("");
+    if (choices.length === 1) return joined.replace(/[\\^$.*+?()[\]{}|]/, "\\$&");
+    return joined.length === choices.length ? `[${joined}]` : `(?:${choices.join("|")})`;
+  });
+  return parts.join("") === word ? null : new RegExp(parts.join(""));
 }

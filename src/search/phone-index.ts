@@ -11,11 +11,13 @@ interface Listing {
 /** By the first digits of the national number. */
 type Areas = Map<string, Listing[]>;
 
-export type PhoneIndex = Map<Reading["plan"], Areas>;
+type PhoneIndex = Map<Reading["plan"], Areas>;
 
 const AREA_LENGTH = 3;
 
-export function indexPhones(entries: readonly SpeedDial[]): PhoneIndex {
+const indexes = new WeakMap<readonly SpeedDial[], PhoneIndex>();
+
+function indexPhones(entries: readonly SpeedDial[]): PhoneIndex {
   const index: PhoneIndex = new Map();
   for (const [place, entry] of entries.entries()) {
     for (const { plan, national } of readingsOf(entry)) {
@@ -39,9 +41,9 @@ function startingWith(areas: Areas, start: string): number[] {
 }
 
 /** The places whose phone is the typed number in another form. */
-export function findOtherForms(index: PhoneIndex, term: NumberTerm): number[] {
+export function findOtherForms(entries: readonly SpeedDial[], term: NumberTerm): number[] {
   const startsIn = otherFormsOf(term);
-  return [...index].flatMap(([plan, areas]) =>
+  return [...remembered(indexes, entries, indexPhones)].flatMap(([plan, areas]) =>
     startsIn(plan).flatMap((start) => startingWith(areas, start)),
   );
 }

@@ -38,9 +38,18 @@ export function parseQuery(query: string): Term[] {
 }
 
 /** Whether every text that has `term` also has `other`. "(2" does not imply "(". */
-export function implies(term: Term, other: Term): boolean {
+function implies(term: Term, other: Term): boolean {
   if (term.kind === "number" && !(other.kind === "number" && term.digits.includes(other.digits))) {
     return false;
   }
   return other.words.every((part) => term.words.some((word) => word.includes(part)));
+}
+
+export function covers(terms: Term[], other: Term): boolean {
+  return terms.some((term) => implies(term, other));
+}
+
+/** Whether every text that has `terms` as they were typed also has `earlier`. */
+export function narrows(terms: Term[], earlier: Term[]): boolean {
+  return earlier.every((term) => covers(terms, term));
 }

@@ -3,18 +3,40 @@ import { expect, test } from "vitest";
 import { inListOrder } from "@/model/code-index";
 import { EXAMPLES } from "@/model/examples.testkit";
 import { entryWith, noteOn } from "@/model/records.testkit";
-import { applyChange } from "@/store/directory";
+import { applyChange, notesOf } from "@/store/directory";
 import { directoryOf } from "@/store/store.testkit";
 import cases from "./cases/search.json";
+import { knownTextOf } from "./entry-text";
 import { fold } from "./fold";
 import { parseQuery } from "./query";
 import { createSearch } from "./search";
 
-function searchIn(directory) {
-  const search = createSearch(directory);
-  while (search.prepareMore());
-  const entries = inListOrder(directory.index);
-  return (query) => search.find(parseQuery(query)).places.map((place) => entries[place].name);
+function findAll(search, query) {
+  const hunt = search.start(parseQuery(query));
+  while (hunt.lookFurther());
+  return hunt.found().places;
+}
+
+// The first in the list, and so long that a search indexes nothing else by itself.
+const LONG = { code: "0", name: "#", phone: "", notes: ["#".repeat(30_000)] };
+
+/** Every query is put to the index and to a list that has none, and both must answer alike. */
+function searchIn(people) {
+  const [indexed, skimmed] = [true, false].map((isPrepared) => {
+    const directory = directoryOf([...people, LONG]);
+    const search = createSearch(directory);
+    if (isPrepared) while (search.prepareMore());
+    const entries = inListOrder(directory.index);
+    return (query) =>
+      findAll(search, query)
+        .filter((place) => place > 0)
+        .map((place) => entries[place].name);
+  });
+  return (query) => {
+    const names = indexed(query);
+    expect(skimmed(query), `skimming for ${query}`).toEqual(names);
+    return names;
+  };
 }
 
 const MORE = [
@@ -57,14 +79,14 @@ const MORE = [
 ];
 
 test.each([...cases, ...MORE])("$query in $entry.name: $found", ({ entry, query, found }) => {
-  expect(searchIn(directoryOf([entry]))(query)).toEqual(found ? [entry.name] : []);
+  expect(searchIn([entry])(query)).toEqual(found ? [entry.name] : []);
 });
 
 test.each([
   ["곽일권", "ㄱ 고 과 곽 곽ㅇ 곽이 곽일 곽읽 곽일구 곽일궈 곽일권"],
   ["최희수", "ㅊ 초 최 쵷 최흐 최희 최흿 최희수"],
 ])("%s stays found at every key", (name, shown) => {
-  const search = searchIn(directoryOf([{ name }, { name: "민서" }]));
+  const search = searchIn([{ name }, { name: "민서" }]);
   for (const query of shown.split(" ")) expect(search(query), query).toEqual([name]);
 });
 
@@ -77,20 +99,18 @@ test.each([
     phone: example[stored],
     query: example[typed],
   }));
-  const search = searchIn(directoryOf(people));
+  const search = searchIn(people);
   expect(people.filter(({ name, query }) => !search(query).includes(name))).toEqual([]);
   const unfinished = people.filter(({ name, query }) => !search(query.slice(0, -2)).includes(name));
   expect(unfinished.map(({ name }) => name)).toEqual(["AR MOBILE"]);
 });
 
 test("a longer query can find more, and the results stay in list order", () => {
-  const search = searchIn(
-    directoryOf([
-      { code: "1", name: "Abroad", phone: "+44 20 7946 1958" },
-      { code: "020", name: "Code", phone: "555" },
-      { code: "100", name: "Plain", phone: "10201" },
-    ]),
-  );
+  const search = searchIn([
+    { code: "1", name: "Abroad", phone: "+44 20 7946 1958" },
+    { code: "020", name: "Code", phone: "555" },
+    { code: "100", name: "Plain", phone: "10201" },
+  ]);
   expect(["(", "(10", "020"].map(search)).toEqual([[], ["Plain"], ["Abroad", "Code", "Plain"]]);
 });
 
@@ -99,30 +119,78 @@ test("a note is found once added, and no longer once deleted", () => {
   let directory = directoryOf([{ name: "Ana" }]);
   const found = [{}, { putNotes: [note] }, { deleteNotes: [note] }].map((change) => {
     directory = applyChange(directory, change);
-    return searchIn(directory)("blue");
+    return findAll(createSearch(directory), "blue");
   });
-  expect(found).toEqual([[], ["Ana"], []]);
+  expect(found).toEqual([[], [0], []]);
 });
 
-test("a long list answers before it is all read, and is not read again after a change", () => {
+test.each([
+  ["gate blue", "BLUE"],
+  ["ворота Синий", "синии"],
+  ["πύλη Κωδικός", "κωδικοσ"],
+  ["دروازه کلید", "كليد"],
+  ["cổng Đường", "duong"],
+  ["फाटक दरवाज़ा", "दरवाज़ा"],
+  ["ประตู น้ำเงิน", "น้ำเงิน"],
+  ["ゲート カギ", "かぎ"],
+  ["대문 주차장", "주찾"],
+  ["📦 Straße", "strasse"],
+])("a long list of %s is searched in pieces, without being folded", (words, query) => {
+  const [common, rare] = words.split(" ");
   const people = Array.from({ length: 300 }, (_, at) => ({
-    notes: [`${"ворота ".repeat(280)}${at % 3 === 0 ? "синий" : ""}`],
+    notes: [`${common} `.repeat(280) + (at % 3 === 0 ? rare : "")],
   }));
   const directory = directoryOf(people);
-  const search = createSearch(directory);
-  const terms = parseQuery("СИНИЙ");
-  const early = search.find(terms);
-  while (!search.find(terms).isComplete) search.prepareMore();
-  const whole = search.find(terms);
-  expect(whole).toEqual({
-    places: Array.from({ length: 100 }, (_, at) => at * 3),
-    isComplete: true,
-  });
+  const hunt = createSearch(directory).start(parseQuery(query));
+  const early = hunt.found();
+  while (hunt.lookFurther());
+  const places = Array.from({ length: 100 }, (_, at) => at * 3);
+  expect(hunt.found()).toEqual({ places, isComplete: true });
   expect(early.places.length).toBeGreaterThan(0);
-  expect(early).toEqual({ places: whole.places.slice(0, early.places.length), isComplete: false });
+  expect(early).toEqual({ places: places.slice(0, early.places.length), isComplete: false });
+  const entries = [...directory.entries.values()];
+  const folded = entries.filter((entry) => knownTextOf(entry, notesOf(directory, entry.id)));
+  expect(folded.length).toBeLessThan(40);
+});
 
-  const changed = applyChange(directory, { putNotes: [noteOn(entryWith("1"), "new")] });
-  expect(createSearch(changed).find(terms)).toEqual(whole);
+test("an indexed list answers at once after a change", () => {
+  const directory = directoryOf(
+    Array.from({ length: 300 }, () => ({ notes: ["ворота ".repeat(280)] })),
+  );
+  const search = createSearch(directory);
+  while (search.prepareMore());
+  const changed = applyChange(directory, { putNotes: [noteOn(entryWith("299"), "new")] });
+  const found = createSearch(changed).start(parseQuery("new")).found();
+  expect(found).toEqual({ places: [298], isComplete: true });
+});
+
+test("typing on while a list is half indexed and half skimmed loses nobody", () => {
+  const people = Array.from({ length: 60 }, (_, at) => ({
+    name: ["Ana", "Anna", "Nan"][at % 3],
+    phone: at % 4 === 0 ? "+44 20 7946 0958" : `555 0${at}`,
+    notes: ["#".repeat(5000)],
+  }));
+  const queries = ["a", "an", "ann", "n", "0", "02", "020", "an 0", "an 020", "4", "44"];
+  const indexed = createSearch(directoryOf(people));
+  while (indexed.prepareMore());
+  const key = fc.record({
+    query: fc.constantFrom(...queries),
+    looks: fc.nat(12),
+    reads: fc.nat(2),
+  });
+  fc.assert(
+    fc.property(fc.array(key, { minLength: 6 }), (keys) => {
+      const search = createSearch(directoryOf(people));
+      for (const { query, looks, reads } of keys) {
+        const hunt = search.start(parseQuery(query));
+        for (let piece = 0; piece < reads; piece++) search.prepareMore();
+        for (let piece = 0; piece < looks; piece++) hunt.lookFurther();
+        const { places, isComplete } = hunt.found();
+        const all = findAll(indexed, query);
+        expect(places).toEqual(isComplete ? all : all.slice(0, places.length));
+      }
+    }),
+  );
 });
 
 /** The rules for numbers that have no other form, written plainly. */
@@ -165,7 +233,7 @@ test("narrowing equals a fresh scan through typing, deleting and editing in the 
       fc.array(person, { minLength: 8, maxLength: 20 }),
       fc.array(edit, { maxLength: 40, size: "max" }),
       (people, edits) => {
-        const search = searchIn(directoryOf(people));
+        const search = searchIn(people);
         let query = "";
         for (const { fromEnd, cut, put } of edits) {
           const caret = Math.max(0, query.length - fromEnd);

@@ -1,5 +1,6 @@
-import { keepHaving, type Places } from "./entry-text";
-import { implies, parseQuery, type Term } from "./query";
+import { keepHaving } from "./entry-text";
+import type { Places } from "./places";
+import { covers, narrows, parseQuery, type Term } from "./query";
 
 interface Step {
   terms: Term[];
@@ -9,8 +10,8 @@ interface Step {
 }
 
 export interface Sieve {
-  texts: readonly string[];
-  add(texts: string[]): void;
+  /** Takes in places whose texts have been read. */
+  add(places: Places): void;
   /** Answers one more single letter ahead of time, once every text is in. False when none is left. */
   prepareLetter(): boolean;
   having(terms: Term[]): Places;
@@ -19,11 +20,7 @@ export interface Sieve {
 // The list's alphabet is taken from the ends of its first texts, where the notes are.
 const SAMPLE = { texts: 20, characters: 100, letters: 64 };
 
-function covers(terms: Term[], other: Term): boolean {
-  return terms.some((term) => implies(term, other));
-}
-
-function alphabetOf(texts: string[]): string[] {
+function alphabetOf(texts: readonly string[]): string[] {
   const sample = texts.slice(0, SAMPLE.texts).map((text) => text.slice(-SAMPLE.characters));
   return [...new Set(sample.join("").replace(/\s/g, ""))].slice(0, SAMPLE.letters);
 }
@@ -32,8 +29,7 @@ function alphabetOf(texts: string[]): string[] {
  * Finds the texts that have every term. It remembers the queries that led to the last one, so a
  * new letter looks only at the previous hits, and a backspace or a prepared first letter at none.
  */
-export function createSieve(): Sieve {
-  const texts: string[] = [];
+export function createSieve(texts: readonly string[]): Sieve {
   const everything: Step = { terms: [], hits: [] };
   const byLetter = new Map<string, Step>();
   let unprepared: string[] | undefined;
@@ -43,8 +39,8 @@ export function createSieve(): Sieve {
     return terms.reduce((kept, term) => keepHaving(texts, kept, term), places);
   }
 
-  function add(added: string[]): void {
-    let passed: Places = added.map((text) => texts.push(text) - 1);
+  function add(places: Places): void {
+    let passed = places;
     for (const step of trail) {
       passed = sift(passed, step.terms);
       step.hits = step.hits.concat(passed);
@@ -69,14 +65,11 @@ export function createSieve(): Sieve {
   }
 
   function having(terms: Term[]): Places {
-    function leadsHere(step: Step): boolean {
-      return step.terms.every((term) => covers(terms, term));
-    }
-    trail = trail.filter(leadsHere);
+    trail = trail.filter((step) => narrows(terms, step.terms));
     let from = trail[trail.length - 1] ?? everything;
     for (const letter of terms[0]?.words[0] ?? "") {
       const step = byLetter.get(letter);
-      if (step && step.hits.length <= from.hits.length && leadsHere(step)) from = step;
+      if (step && step.hits.length <= from.hits.length && narrows(terms, step.terms)) from = step;
     }
     const untested = terms.filter((term) => !covers(from.terms, term));
     const [next, ...others] = untested;
@@ -88,5 +81,5 @@ export function createSieve(): Sieve {
     return hits;
   }
 
-  return { texts, add, prepareLetter, having };
+  return { add, prepareLetter, having };
 }
