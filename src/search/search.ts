@@ -35,7 +35,7 @@ export function createSearch(directory: Searched): Search {
   let lastSkim: { terms: Term[]; notRuledOut(): Places } | undefined;
 
   function prepareMore(): boolean {
-    if (index.isDone()) return sieve.prepareLetter();
+    if (index.isDone()) return sieve.prepareStart();
     sieve.add(index.readPiece());
     return true;
   }

@@ -1,3 +1,4 @@
+import { commonStarts, startsOf } from "./common-starts";
 import { keepHaving } from "./entry-text";
 import type { Places } from "./places";
 import { covers, narrows, parseQuery, type Term } from "./query";
@@ -12,26 +13,23 @@ interface Step {
 export interface Sieve {
   /** Takes in places whose texts have been read. */
   add(places: Places): void;
-  /** Answers one more single letter ahead of time, once every text is in. False when none is left. */
-  prepareLetter(): boolean;
+  /** Answers one more common start ahead of time, once every text is in. False when none is left. */
+  prepareStart(): boolean;
   having(terms: Term[]): Places;
 }
 
-// The list's alphabet is taken from the ends of its first texts, where the notes are.
-const SAMPLE = { texts: 20, characters: 100, letters: 64 };
-
-function alphabetOf(texts: readonly string[]): string[] {
-  const sample = texts.slice(0, SAMPLE.texts).map((text) => text.slice(-SAMPLE.characters));
-  return [...new Set(sample.join("").replace(/\s/g, ""))].slice(0, SAMPLE.letters);
+function isAhead(step: Step, other: Step): boolean {
+  const fewer = other.hits.length - step.hits.length;
+  return fewer > 0 || (fewer === 0 && narrows(step.terms, other.terms));
 }
 
 /**
  * Finds the texts that have every term. It remembers the queries that led to the last one, so a
- * new letter looks only at the previous hits, and a backspace or a prepared first letter at none.
+ * new letter looks only at the previous hits, and a backspace or a prepared start at none.
  */
 export function createSieve(texts: readonly string[]): Sieve {
   const everything: Step = { terms: [], hits: [] };
-  const byLetter = new Map<string, Step>();
+  const prepared = new Map<string, Step>();
   let unprepared: string[] | undefined;
   let trail = [everything];
 
@@ -47,12 +45,25 @@ export function createSieve(texts: readonly string[]): Sieve {
     }
   }
 
-  function prepareLetter(): boolean {
-    unprepared ??= alphabetOf(texts);
-    const letter = unprepared.pop();
-    if (letter === undefined) return false;
-    const terms = parseQuery(letter);
-    byLetter.set(letter, { terms, hits: sift(everything.hits, terms) });
+  /** The step with the fewest hits that these terms narrow. */
+  function closest(terms: Term[], last: Step): Step {
+    const word = terms[0]?.words[0] ?? "";
+    let from = last;
+    for (let at = 0; at < word.length; at++) {
+      for (const start of startsOf(word.slice(at))) {
+        const step = prepared.get(start);
+        if (step && isAhead(step, from) && narrows(terms, step.terms)) from = step;
+      }
+    }
+    return from;
+  }
+
+  function prepareStart(): boolean {
+    unprepared ??= commonStarts(texts);
+    const start = unprepared.shift();
+    if (start === undefined) return false;
+    const terms = parseQuery(start);
+    prepared.set(start, { terms, hits: sift(closest(terms, everything).hits, terms) });
     return true;
   }
 
@@ -66,11 +77,7 @@ export function createSieve(texts: readonly string[]): Sieve {
 
   function having(terms: Term[]): Places {
     trail = trail.filter((step) => narrows(terms, step.terms));
-    let from = trail[trail.length - 1] ?? everything;
-    for (const letter of terms[0]?.words[0] ?? "") {
-      const step = byLetter.get(letter);
-      if (step && step.hits.length <= from.hits.length && narrows(terms, step.terms)) from = step;
-    }
+    const from = closest(terms, trail[trail.length - 1] ?? everything);
     const untested = terms.filter((term) => !covers(from.terms, term));
     const [next, ...others] = untested;
     if (!next) return from.hits;
@@ -81,5 +88,5 @@ export function createSieve(texts: readonly string[]): Sieve {
     return hits;
   }
 
-  return { add, prepareLetter, having };
+  return { add, prepareStart, having };
 }
