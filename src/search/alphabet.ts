@@ -23,7 +23,7 @@ let unchanged = HAN + SURROGATES;
 let alphabet = compile();
 
 /** For a pattern's character class. */
-export function rangeOf(first: number, last: number): string {
+function rangeOf(first: number, last: number): string {
   return [first, last].map((unit) => `\\u${unit.toString(16).padStart(4, "0")}`).join("-");
 }
 

@@ -1,5 +1,5 @@
 import { remembered } from "@/model/remembered";
-import { currentAlphabet, learnBlockOf, rangeOf, type Alphabet } from "./alphabet";
+import { currentAlphabet, learnBlockOf, type Alphabet } from "./alphabet";
 import { fold, JOINERS } from "./fold";
 import { choicesOf, syllablesWith, type Sources } from "./kana-and-hangul";
 import { findWord } from "./marks";
@@ -8,12 +8,13 @@ import { findWord } from "./marks";
 type Glance = (text: string) => boolean | null;
 
 // Decomposing can reorder marks, and a name is found without its joiners, so patterns skip both.
-const SKIPPED = new RegExp(`[\\p{M} ${JOINERS.replace("-", "\\-")}]`, "gu");
+const SKIPPED = new RegExp(`[\\p{M} ${escaped(JOINERS)}]`, "gu");
 // Each letter can double the ways in which "ssss" is tried against "ßßßß".
 const MOST_LETTERS = 12;
 
-function escaped(character: string): string {
-  return rangeOf(character.charCodeAt(0), character.charCodeAt(0));
+/** For a pattern's character class. */
+function escaped(characters: string): string {
+  return characters.replace(/[\\\]^-]/g, "\\$&");
 }
 
 function noSources(): Sources {
