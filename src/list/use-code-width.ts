@@ -1,9 +1,9 @@
 import { useWindowDimensions } from "react-native";
 import { longestCodeLength, type CodeIndex } from "@/model/code-index";
 import { useTypography } from "@/ui/text";
+import { codeWidth } from "@/ui/text-width";
 import { COLUMN_WIDTH, space } from "@/ui/theme";
 
-const DIGIT_EMS = 0.67;
 const FEWEST_DIGITS = 3;
 // Fourteen letters.
 const NAME_EMS = 8;
@@ -12,9 +12,7 @@ const NAME_EMS = 8;
 export function useCodeWidth(index: CodeIndex): number | null {
   const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.lg;
   const { fontSize } = useTypography({});
-  const codeWidth = Math.ceil(
-    Math.max(FEWEST_DIGITS, longestCodeLength(index)) * DIGIT_EMS * fontSize,
-  );
-  const hasColumns = room - codeWidth - space.md >= NAME_EMS * fontSize;
-  return hasColumns ? codeWidth : null;
+  const width = codeWidth(Math.max(FEWEST_DIGITS, longestCodeLength(index)), fontSize);
+  const hasColumns = room - width - space.md >= NAME_EMS * fontSize;
+  return hasColumns ? width : null;
 }

@@ -45,3 +45,7 @@ export function emWidth(text: string): number {
   }
   return total;
 }
+
+export function codeWidth(length: number, size: number): number {
+  return Math.ceil(emWidth("0") * length * size);
+}

@@ -3,8 +3,9 @@ import type { SpeedDial } from "@/model/records";
 import { themedStyles } from "@/ui/appearance";
 import { snugLine } from "@/ui/fit";
 import { Text } from "@/ui/text";
+import { codeWidth } from "@/ui/text-width";
 import { radius, space } from "@/ui/theme";
-import { codeWidth, type RowMetrics } from "./metrics";
+import type { RowMetrics } from "./metrics";
 
 interface CodeLabelProps {
   entry: SpeedDial;

@@ -1,7 +1,7 @@
 import type { DialLayout } from "@/dial/layout";
 import { CODE_LIMIT } from "@/model/code";
 import { clamp, SMALLEST_TEXT, snugLine, type Box } from "@/ui/fit";
-import { emWidth } from "@/ui/text-width";
+import { codeWidth } from "@/ui/text-width";
 import { PINNED_SCALE, space, TARGET, typeSize } from "@/ui/theme";
 
 /** The results area, and how large everything in it is drawn. */
@@ -36,10 +36,6 @@ const BESIDE_A_ROW = 82;
 
 export function smallSizeFor(textSize: number): number {
   return Math.max(SMALLEST_TEXT, Math.floor(textSize * SMALL_SHARE));
-}
-
-export function codeWidth(length: number, size: number): number {
-  return Math.ceil(emWidth("0") * length * size);
 }
 
 /** Text grows with the system's size until fourteen characters fill a row, or a row fills the room. */

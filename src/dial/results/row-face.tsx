@@ -2,10 +2,10 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "@/ui/icon";
 import { LiveText } from "@/ui/live/live";
 import type { Live, Look } from "@/ui/live/look";
-import { emWidth } from "@/ui/text-width";
+import { codeWidth, emWidth } from "@/ui/text-width";
 import { space } from "@/ui/theme";
 import type { Answer, Row } from "./answer";
-import { codeWidth, ROW_ICON, type RowMetrics } from "./metrics";
+import { ROW_ICON, type RowMetrics } from "./metrics";
 
 interface RowFaceProps {
   ofRow: (select: (row: Row, answer: Answer) => Look) => Live;
