@@ -1,12 +1,15 @@
 import { decompose, simplify } from "./plain-letters";
 
+/** Gives the place of the next other character, or the text's length. */
+type Skip = (text: string, from: number) => number;
+
 export interface Alphabet {
   /** Each character of the learned blocks, and what it folds to. */
   foldings: ReadonlyMap<string, string>;
-  /** Finds a character that folding changes, or might. */
-  changing: RegExp;
-  /** Finds a character outside those blocks, Han, Hangul's syllables and the commonest emoji. */
-  unknown: RegExp;
+  /** Skips the characters that folding is known to leave alone. */
+  skipUnchanged: Skip;
+  /** Skips those blocks, Han, Hangul's syllables and the commonest emoji. */
+  skipKnown: Skip;
 }
 
 const BLOCK = 128;
@@ -27,12 +30,18 @@ function rangeOf(first: number, last: number): string {
   return [first, last].map((unit) => `\\u${unit.toString(16).padStart(4, "0")}`).join("-");
 }
 
-function compile(): Alphabet {
-  return {
-    foldings,
-    changing: new RegExp(`[^${unchanged}]`, "g"),
-    unknown: new RegExp(`[^${known}]`),
+// Hermes matches a run twice as fast as it searches for what ends the run.
+function skipping(ranges: string): Skip {
+  const run = new RegExp(`[${ranges}]*`, "y");
+  return (text, from) => {
+    run.lastIndex = from;
+    run.test(text);
+    return run.lastIndex;
   };
+}
+
+function compile(): Alphabet {
+  return { foldings, skipUnchanged: skipping(unchanged), skipKnown: skipping(known) };
 }
 
 /**

@@ -4,24 +4,18 @@ import { decompose } from "./plain-letters";
 /** Besides spaces, these may be left out of a name. */
 export const JOINERS = "'-・";
 
-function findChanging(text: string, from: number): number {
-  const { changing } = currentAlphabet();
-  changing.lastIndex = from;
-  return changing.test(text) ? changing.lastIndex - 1 : -1;
-}
-
 /**
  * Lower case without accents. A character is replaced throughout the text at once, since a loop over
  * characters is Hermes's slow path. The parts of a text fold to the same lengths apart as together.
  */
 export function fold(original: string): string {
   let text = decompose(original);
-  for (let at = findChanging(text, 0); at >= 0;) {
+  for (let at = currentAlphabet().skipUnchanged(text, 0); at < text.length;) {
     const character = text.charAt(at);
     learnBlockOf(character);
     const folded = currentAlphabet().foldings.get(character) ?? character;
     text = text.split(character).join(folded);
-    at = findChanging(text, at + folded.length);
+    at = currentAlphabet().skipUnchanged(text, at + folded.length);
   }
   return text;
 }

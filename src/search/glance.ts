@@ -67,7 +67,7 @@ export function glanceFor(word: string): Glance {
   return (text) => {
     const match = pattern.exec(text);
     if (match) return remembered(verdicts, match[0], confirm);
-    const unknown = alphabet.unknown.exec(text)?.[0];
+    const unknown = text[alphabet.skipKnown(text, 0)];
     if (unknown === undefined) return false;
     // Half of a pair of surrogates has no folding of its own.
     if (!unknown.isWellFormed()) return null;
