@@ -8,14 +8,33 @@ test("a six-digit code keeps the names in line", async ({ app }) => {
   expect((await app.id("entry-1").getByText("Short").boundingBox()).x).toBe(x);
 });
 
-test("a list that is read in pieces is searched to its end", async ({ app }) => {
-  const notes = ["ворота ".repeat(280)];
-  const people = Array.from({ length: 1000 }, (_, at) => person(String(at), "Иван", { notes }));
-  await app.startWith([...people, person("5000", "Фёдор")]);
-  await app.tab("list");
-  await app.id("search-field").fill("федор");
-  await expect(app.id(/^entry-/)).toHaveText([/Фёдор/]);
-  await expect(app.text("Searching…")).toHaveCount(0);
+test.describe("a list that is read in pieces", () => {
+  test.beforeEach(async ({ app }) => {
+    const notes = ["ворота ".repeat(280)];
+    const people = Array.from({ length: 1000 }, (_, at) => person(String(at), "Иван", { notes }));
+    await app.startWith([...people, person("5000", "Фёдор")]);
+  });
+
+  /** Types in the frame that List opens in, before any of it is indexed. */
+  async function searchAtOnce(query) {
+    document.querySelector("[data-testid=tab-list]").click();
+    while (!document.querySelector("[data-testid=search-field]")) {
+      await new Promise(requestAnimationFrame);
+    }
+    document.querySelector("[data-testid=search-field]").focus();
+    document.execCommand("insertText", false, query);
+  }
+
+  test("is searched to its end", async ({ app, page }) => {
+    await page.evaluate(searchAtOnce, "федор");
+    await expect(app.id(/^entry-/)).toHaveText([/Фёдор/]);
+    await expect(app.text("Searching…")).toHaveCount(0);
+  });
+
+  test("says when nothing in it matches", async ({ app, page }) => {
+    await page.evaluate(searchAtOnce, "калитка");
+    await expect(app.text("No match for 'калитка'")).toBeVisible();
+  });
 });
 
 test("rows that change their height in a search do not make List draw every hit", async ({

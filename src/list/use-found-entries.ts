@@ -45,11 +45,13 @@ function useFound(search: Search, terms: Term[]): Found | null {
   const { hunt, found } = progress.hunt === begun.hunt ? progress : begun;
   useFocusEffect(
     useCallback(() => {
-      if (!hunt || found?.isComplete) return betweenFrames(search.prepareMore);
+      if (!hunt || !found || found.isComplete) return betweenFrames(search.prepareMore);
       const reportAt = performance.now() + REPORT_EVERY;
       return betweenFrames(() => {
         if (hunt.lookFurther() && performance.now() < reportAt) return true;
-        setProgress({ hunt, found: hunt.found() });
+        const next = hunt.found();
+        if (!next.isComplete && next.places.length === found.places.length) return true;
+        setProgress({ hunt, found: next });
         return false;
       });
     }, [search, hunt, found]),
