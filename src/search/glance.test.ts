@@ -14,6 +14,8 @@ test.each([
   ["Latin", "a|s|S|ß|é|e|æ|ﬁ|f|İ|\u0301|\u00ad|’|´|-|…|.|½|2|٢|]|\\|^| |𝐀|😀|🥖"],
   ["Hangul", "가|각|갉|고|과|곽|기|ㄱ|ㅏ|ㄳ|ᄀ|ᅡ|ᆨ|ᆯ|㉮|\u200b"],
   ["kana, Thai and Hindi", "か|カ|が|ｶ|ﾞ|・|ก|ุ|่|ำ|า|क|़|्|\u0958|ि"],
+  ["Thai marks in any order", "ก|ุ|ู|่|้|ี|ํ|ำ|า|-|\u200b|\u0301"],
+  ["voiced kana", "か|が|き|\u3099|゛|ﾞ|㌎|㌊|ン|・|\u{1d165}"],
 ])("in %s, a glance says what folding says, or that it cannot tell", (_, characters) => {
   const text = fc.string({ unit: fc.constantFrom(...characters.split("|")), maxLength: 4 });
   fc.assert(
@@ -34,6 +36,23 @@ test.each([
     { numRuns: 3000 },
   );
 });
+
+test.each([
+  ["another vowel sign", "फोटक", "फाटक"],
+  ["a vowel sign too many", "कम", "काम"],
+  ["another last vowel", "ประตุ", "ประตู"],
+  ["no tone mark", "ที่", "ทีม"],
+  ["a voiceless kana", "げ", "ケ"],
+  ["a voiced kana", "かき", "がき"],
+])("text with %s is ruled out without being folded", (_, word, nearMiss) => {
+  const glance = glanceFor(fold(word));
+  expect([nearMiss, nearMiss + word].map(glance)).toEqual([false, true]);
+});
+
+test.each(["Donaudampfschifffahrt", "한국전력공사입니다"])(
+  "the long word %s is found without its text being folded",
+  (word) => expect(glanceFor(fold(word))(word + word)).toBe(true),
+);
 
 test("a long run of a letter that ß doubles still gets an answer", () => {
   expect(glanceFor(`${"s".repeat(400)}x`)("ß".repeat(2000))).not.toBe(true);

@@ -1,0 +1,91 @@
+import { remembered } from "@/model/remembered";
+import type { Alphabet } from "./alphabet";
+import { JOINERS } from "./fold";
+import { choicesOf, syllablesWith, type Sources } from "./kana-and-hangul";
+
+interface Inverse {
+  /** Of letters and marks. Either leads in a folding when no letter comes before it. */
+  sources: Map<string, Sources>;
+  /** The characters whose folding ends in a mark. */
+  marked: string;
+  /** A pattern for what can stand between two letters. */
+  gap: string;
+}
+
+// Decomposing can reorder marks, and a name is found without its joiners, so neither is a letter.
+const NOT_LETTER = new RegExp(`[\\p{M} ${escaped(JOINERS)}]`, "gu");
+const NOT_MARK = /\P{M}/gu;
+// Each letter can double the ways in which "ssss" is tried against "ßßßß".
+const MOST_LETTERS = 12;
+
+/** For a pattern's character class. */
+function escaped(characters: string): string {
+  return characters.replace(/[\\\]^-]/g, "\\$&");
+}
+
+function lettersOf(folded: string): string {
+  return folded.replace(NOT_LETTER, "");
+}
+
+/** The marks before each letter, and then those after the last. */
+function marksAround(folded: string): string[] {
+  return folded.replace(NOT_MARK, (other) => " ".repeat(lettersOf(other).length)).split(" ");
+}
+
+function noSources(): Sources {
+  return { leading: "", inner: "" };
+}
+
+function invert({ foldings }: Alphabet): Inverse {
+  const sources = new Map<string, Sources>();
+  let marked = "";
+  let skipped = "";
+  for (const [character, folded] of foldings) {
+    const member = escaped(character);
+    const letters = lettersOf(folded);
+    if (letters.length === 0 && character !== " ") skipped += member;
+    const marks = marksAround(folded);
+    if (marks[letters.length]) marked += member;
+    for (const [at, before] of marks.entries()) {
+      for (const part of before + (letters[at] ?? "")) {
+        remembered(sources, part, noSources)[at === 0 ? "leading" : "inner"] += member;
+      }
+    }
+  }
+  return { sources, marked, gap: `[${skipped}]*` };
+}
+
+const inverses = new WeakMap<Alphabet, Inverse>();
+
+/** Matches wherever text in this alphabet folds to the word, and in a few other places. */
+export function unfold(word: string, alphabet: Alphabet): RegExp {
+  const { sources, marked, gap } = remembered(inverses, alphabet, invert);
+  const letters = lettersOf(word);
+  const marks = marksAround(word);
+
+  function forLetter(choices: string[], at: number): string {
+    const all = choices.flatMap(([letter = ""]) => [
+      sources.get(letter) ?? noSources(),
+      // The word's last letter may still become another, so it says nothing of its neighbours.
+      syllablesWith(letters.slice(0, at), letter, letters.slice(at + 1, -1)),
+    ]);
+    const leading = choices.map(escaped).join("") + all.map((each) => each.leading).join("");
+    const inner = all.map((each) => each.inner).join("");
+    if (at === 0) return `[${leading}${inner}]`;
+    const next = marks[at] ? `${gap}[${leading}]` : `${gap}[${leading}](?<![${marked}].)`;
+    return inner === "" ? next : `(?:${next}|(?<=[${inner}]))`;
+  }
+
+  /** Takes nothing up, so that a letter's marks can be written in any order. */
+  function forMark(mark: string): string {
+    const { leading, inner } = sources.get(mark) ?? noSources();
+    return `(?=${gap}[${leading}]|(?<=[${inner}]))`;
+  }
+
+  const parts = choicesOf(letters)
+    .slice(0, MOST_LETTERS)
+    .map(
+      (choices, at) => forLetter(choices, at) + Array.from(marks[at + 1] ?? "", forMark).join(""),
+    );
+  return new RegExp(`${parts.join("")}(?:${gap}.){0,${letters.length - parts.length}}${gap}`);
+}
