@@ -54,6 +54,10 @@ test.each(["Donaudampfschifffahrt", "한국전력공사입니다"])(
   (word) => expect(glanceFor(fold(word))(word + word)).toBe(true),
 );
 
+test("an emoji does not make its text be folded, unless it stands for letters", () => {
+  expect(["a🥰 🎉🇫🇷", "🥰🈁"].map(glanceFor(fold("ココ")))).toEqual([false, null]);
+});
+
 test("a long run of a letter that ß doubles still gets an answer", () => {
   expect(glanceFor(`${"s".repeat(400)}x`)("ß".repeat(2000))).not.toBe(true);
 });
