@@ -49,6 +49,16 @@ test.each([
   expect([nearMiss, nearMiss + word].map(glance)).toEqual([false, true]);
 });
 
+test.each([
+  ["a doubled mark", "घंंटी", "घंटी"],
+  ["one of two marks", "ทีจอด", "ที่จอด"],
+  ["no first letter", "ีจอด", "จอด"],
+  ["no letter at all", "-", "gate"],
+])("a word with %s gets a sure answer", (_, word, nearMiss) => {
+  const texts = [`${nearMiss} ${nearMiss}`, `${nearMiss} ${word}`, nearMiss + word];
+  expect(texts.map(glanceFor(fold(word)))).toEqual([false, true, true]);
+});
+
 test.each(["Donaudampfschifffahrt", "한국전력공사입니다"])(
   "the long word %s is found without its text being folded",
   (word) => expect(glanceFor(fold(word))(word + word)).toBe(true),

@@ -1,6 +1,6 @@
 import { remembered } from "@/model/remembered";
 import { currentAlphabet, learnBlockOf, type Alphabet } from "./alphabet";
-import { fold } from "./fold";
+import { fold, spellingsOfName } from "./fold";
 import { findWord } from "./marks";
 import { unfold } from "./unfold";
 
@@ -26,13 +26,32 @@ function findUnknown(text: string, { skipKnown }: Alphabet): string | undefined 
 export function glanceFor(word: string): Glance {
   let alphabet = currentAlphabet();
   let pattern = unfold(word, alphabet);
-  const verdicts = new Map<string, true | null>();
-  function confirm(match: string): true | null {
-    return findWord(fold(match), word) && true;
+  const verdicts = new Map<string, boolean | null>();
+
+  function confirm(part: string): boolean | null {
+    const folded = fold(part);
+    if (findWord(folded, word)) return true;
+    return spellingsOfName(folded).some((spelling) => findWord(spelling, word)) ? null : false;
   }
+
+  /** No word has a space, so a doubtful match is settled by what stands between the spaces around it. */
+  function lookIn(text: string): boolean | null {
+    pattern.lastIndex = 0;
+    for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+      if (remembered(verdicts, match[0], confirm)) return true;
+      const space = text.indexOf(" ", match.index);
+      const end = space < 0 ? text.length : space;
+      const around = text.slice(text.lastIndexOf(" ", match.index) + 1, end);
+      const verdict = remembered(verdicts, around, confirm);
+      if (verdict !== false) return verdict;
+      pattern.lastIndex = end + 1;
+    }
+    return false;
+  }
+
   return (text) => {
-    const match = pattern.exec(text);
-    if (match) return remembered(verdicts, match[0], confirm);
+    const verdict = lookIn(text);
+    if (verdict !== false) return verdict;
     const unknown = findUnknown(text, alphabet);
     if (unknown === undefined) return false;
     // Half of a pair of surrogates has no folding of its own.

@@ -55,12 +55,21 @@ function invert({ foldings }: Alphabet): Inverse {
   return { sources, marked, gap: `[${skipped}]*` };
 }
 
+/** The characters whose folding has this unit, for a pattern's character class. */
+function holdersOf(unit: string, { foldings }: Alphabet): string {
+  let holders = unit;
+  for (const [character, folded] of foldings) if (folded.includes(unit)) holders += character;
+  return escaped(holders);
+}
+
 const inverses = new WeakMap<Alphabet, Inverse>();
 
 /** Matches wherever text in this alphabet folds to the word, and in a few other places. */
 export function unfold(word: string, alphabet: Alphabet): RegExp {
   const { sources, marked, gap } = remembered(inverses, alphabet, invert);
   const letters = lettersOf(word);
+  // The match is empty, since a part of a run of marks can fold to another order than the whole.
+  if (letters === "") return new RegExp(`(?=[${holdersOf(word.charAt(0), alphabet)}])`, "g");
   const marks = marksAround(word);
 
   function forLetter(choices: string[], at: number): string {
@@ -87,5 +96,5 @@ export function unfold(word: string, alphabet: Alphabet): RegExp {
     .map(
       (choices, at) => forLetter(choices, at) + Array.from(marks[at + 1] ?? "", forMark).join(""),
     );
-  return new RegExp(`${parts.join("")}(?:${gap}.){0,${letters.length - parts.length}}${gap}`);
+  return new RegExp(parts.join("") + gap, "g");
 }
