@@ -1,18 +1,20 @@
+import { remembered } from "@/model/remembered";
 import { decompose, simplify } from "./plain-letters";
 
 /** Gives the place of the next other character, or the text's length. */
-type Skip = (text: string, from: number) => number;
+export type Skip = (text: string, from: number) => number;
 
 export interface Alphabet {
   /** Each character of the learned blocks, and what it folds to. */
   foldings: ReadonlyMap<string, string>;
   /** Skips the characters that folding is known to leave alone. */
   skipUnchanged: Skip;
-  /** Skips those blocks, Han, Hangul's syllables and the commonest emoji. */
-  skipKnown: Skip;
+  /** Those blocks, Han, Hangul's syllables and the commonest emoji, for a character class. */
+  known: string;
 }
 
 const BLOCK = 128;
+const END_OF_ALPHABETS = 0x1100;
 // Nothing folds to this, so a block folds in one call.
 const SEPARATOR = "<>";
 const HAN = rangeOf(0x3400, 0x9fff);
@@ -21,6 +23,7 @@ const EMOJI = rangeOf(0xd83d, 0xd83d) + rangeOf(0xdc00, 0xdfff);
 const SURROGATES = rangeOf(0xd800, 0xdfff);
 
 const foldings = new Map<string, string>();
+const foldedBlocks = new Map<number, string>();
 let known = HAN + HANGUL + EMOJI;
 let unchanged = HAN + SURROGATES;
 let alphabet = compile();
@@ -31,7 +34,7 @@ function rangeOf(first: number, last: number): string {
 }
 
 // Hermes matches a run twice as fast as it searches for what ends the run.
-function skipping(ranges: string): Skip {
+export function skipping(ranges: string): Skip {
   const run = new RegExp(`[${ranges}]*`, "y");
   return (text, from) => {
     run.lastIndex = from;
@@ -41,7 +44,15 @@ function skipping(ranges: string): Skip {
 }
 
 function compile(): Alphabet {
-  return { foldings, skipUnchanged: skipping(unchanged), skipKnown: skipping(known) };
+  return { foldings, skipUnchanged: skipping(unchanged), known };
+}
+
+function blockFrom(first: number): string[] {
+  return Array.from({ length: BLOCK }, (_, at) => String.fromCharCode(first + at));
+}
+
+function foldBlock(first: number): string {
+  return simplify(decompose(blockFrom(first).join(SEPARATOR)));
 }
 
 /**
@@ -55,8 +66,8 @@ export function currentAlphabet(): Alphabet {
 export function learnBlockOf(character: string): void {
   if (foldings.has(character)) return;
   const first = character.charCodeAt(0) & -BLOCK;
-  const block = Array.from({ length: BLOCK }, (_, at) => String.fromCharCode(first + at));
-  const folded = simplify(decompose(block.join(SEPARATOR))).split(SEPARATOR);
+  const block = blockFrom(first);
+  const folded = foldBlock(first).split(SEPARATOR);
   let runStart = first;
   for (const [at, member] of block.entries()) {
     foldings.set(member, folded[at] ?? member);
@@ -67,4 +78,21 @@ export function learnBlockOf(character: string): void {
   }
   known += rangeOf(first, first + BLOCK - 1);
   alphabet = compile();
+}
+
+/**
+ * The blocks between learned alphabets that fold to none of these units, for a character class. They
+ * join a text's letters and its spaces into one range, which is scanned faster than two.
+ */
+export function bridgesWithout(units: string[]): string {
+  let bridges = "";
+  let isBetween = false;
+  for (let first = END_OF_ALPHABETS - BLOCK; first >= 0; first -= BLOCK) {
+    const isLearned = foldings.has(String.fromCharCode(first));
+    isBetween ||= isLearned;
+    if (isLearned || !isBetween) continue;
+    const folded = remembered(foldedBlocks, first, foldBlock);
+    if (!units.some((unit) => folded.includes(unit))) bridges += rangeOf(first, first + BLOCK - 1);
+  }
+  return bridges;
 }

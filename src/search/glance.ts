@@ -1,8 +1,8 @@
 import { remembered } from "@/model/remembered";
-import { currentAlphabet, learnBlockOf, type Alphabet } from "./alphabet";
+import { learnBlockOf } from "./alphabet";
 import { fold, spellingsOfName } from "./fold";
 import { findWord } from "./marks";
-import { unfold } from "./unfold";
+import { unfold, type Unfolded } from "./unfold";
 
 /** Whether a text would hold the word once folded. Null when only folding it can tell. */
 type Glance = (text: string) => boolean | null;
@@ -14,18 +14,17 @@ function isInert(pair: string): boolean {
   return /^[^\p{M}\0-\uffff]$/u.test(pair) && fold(pair) === pair;
 }
 
-function findUnknown(text: string, { skipKnown }: Alphabet): string | undefined {
-  let at = skipKnown(text, 0);
+function findUnknown(text: string, { skipForeseen }: Unfolded): string | undefined {
+  let at = skipForeseen(text, 0);
   while (at < text.length && remembered(inertPairs, text.slice(at, at + 2), isInert)) {
-    at = skipKnown(text, at + 2);
+    at = skipForeseen(text, at + 2);
   }
   return text[at];
 }
 
 /** Looks for a folded word in texts as they were written. Unlike folding, it costs alike in all scripts. */
 export function glanceFor(word: string): Glance {
-  let alphabet = currentAlphabet();
-  let pattern = unfold(word, alphabet);
+  let unfolded = unfold(word);
   const verdicts = new Map<string, boolean | null>();
 
   function confirm(part: string): boolean | null {
@@ -35,7 +34,7 @@ export function glanceFor(word: string): Glance {
   }
 
   /** No word has a space, so a doubtful match is settled by what stands between the spaces around it. */
-  function lookIn(text: string): boolean | null {
+  function lookIn(text: string, { pattern }: Unfolded): boolean | null {
     pattern.lastIndex = 0;
     for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
       if (remembered(verdicts, match[0], confirm)) return true;
@@ -50,15 +49,14 @@ export function glanceFor(word: string): Glance {
   }
 
   return (text) => {
-    const verdict = lookIn(text);
+    const verdict = lookIn(text, unfolded);
     if (verdict !== false) return verdict;
-    const unknown = findUnknown(text, alphabet);
+    const unknown = findUnknown(text, unfolded);
     if (unknown === undefined) return false;
     // Half of a pair of surrogates has no folding of its own.
     if (!unknown.isWellFormed()) return null;
     learnBlockOf(unknown);
-    alphabet = currentAlphabet();
-    pattern = unfold(word, alphabet);
+    unfolded = unfold(word);
     return null;
   };
 }

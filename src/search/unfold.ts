@@ -1,7 +1,14 @@
 import { remembered } from "@/model/remembered";
-import type { Alphabet } from "./alphabet";
+import { bridgesWithout, currentAlphabet, skipping, type Alphabet, type Skip } from "./alphabet";
 import { JOINERS } from "./fold";
 import { choicesOf, syllablesWith, type Sources } from "./kana-and-hangul";
+
+export interface Unfolded {
+  /** Matches wherever text folds to the word, and in a few other places. */
+  pattern: RegExp;
+  /** Skips the characters that the pattern allows for. */
+  skipForeseen: Skip;
+}
 
 interface Inverse {
   /** Of letters and marks. Either leads in a folding when no letter comes before it. */
@@ -64,12 +71,12 @@ function holdersOf(unit: string, { foldings }: Alphabet): string {
 
 const inverses = new WeakMap<Alphabet, Inverse>();
 
-/** Matches wherever text in this alphabet folds to the word, and in a few other places. */
-export function unfold(word: string, alphabet: Alphabet): RegExp {
+/** The word cannot start in a `wild` character, which stands for all that is left of it. */
+function patternOf(word: string, alphabet: Alphabet, wild: string): string {
   const { sources, marked, gap } = remembered(inverses, alphabet, invert);
   const letters = lettersOf(word);
   // The match is empty, since a part of a run of marks can fold to another order than the whole.
-  if (letters === "") return new RegExp(`(?=[${holdersOf(word.charAt(0), alphabet)}])`, "g");
+  if (letters === "") return `(?=[${holdersOf(word.charAt(0), alphabet)}])`;
   const marks = marksAround(word);
 
   function forLetter(choices: string[], at: number): string {
@@ -81,14 +88,15 @@ export function unfold(word: string, alphabet: Alphabet): RegExp {
     const leading = choices.map(escaped).join("") + all.map((each) => each.leading).join("");
     const inner = all.map((each) => each.inner).join("");
     if (at === 0) return `[${leading}${inner}]`;
-    const next = marks[at] ? `${gap}[${leading}]` : `${gap}[${leading}](?<![${marked}].)`;
-    return inner === "" ? next : `(?:${next}|(?<=[${inner}]))`;
+    const next = `${gap}[${leading}${wild}]${marks[at] ? "" : `(?<![${marked}].)`}`;
+    const within = at > 1 ? inner + wild : inner;
+    return within === "" ? next : `(?:${next}|(?<=[${within}]))`;
   }
 
   /** Takes nothing up, so that a letter's marks can be written in any order. */
   function forMark(mark: string): string {
     const { leading, inner } = sources.get(mark) ?? noSources();
-    return `(?=${gap}[${leading}]|(?<=[${inner}]))`;
+    return `(?=${gap}[${leading}${wild}]|(?<=[${inner}${wild}]))`;
   }
 
   const parts = choicesOf(letters)
@@ -96,5 +104,16 @@ export function unfold(word: string, alphabet: Alphabet): RegExp {
     .map(
       (choices, at) => forLetter(choices, at) + Array.from(marks[at + 1] ?? "", forMark).join(""),
     );
-  return new RegExp(parts.join("") + gap, "g");
+  return parts.join("") + gap;
+}
+
+/** How a folded word can be written, as far as the current alphabet tells. */
+export function unfold(word: string): Unfolded {
+  const alphabet = currentAlphabet();
+  const [starts = []] = choicesOf(lettersOf(word) || word);
+  const bridges = bridgesWithout(starts.map((start) => start.charAt(0)));
+  return {
+    pattern: new RegExp(patternOf(word, alphabet, bridges), "g"),
+    skipForeseen: skipping(alphabet.known + bridges),
+  };
 }
