@@ -104,7 +104,8 @@ function patternOf(word: string, alphabet: Alphabet, wild: string): string {
     .map(
       (choices, at) => forLetter(choices, at) + Array.from(marks[at + 1] ?? "", forMark).join(""),
     );
-  return parts.join("") + gap;
+  // The match takes in every mark after it, and any unknown character may be one.
+  return `${parts.join("")}${gap}(?:[^${alphabet.known}][\\udc00-\\udfff]?${gap})*`;
 }
 
 /** How a folded word can be written, as far as the current alphabet tells. */
