@@ -1,11 +1,13 @@
 const SAMPLE = { texts: 100, characters: 200 };
-const MOST_STARTS = 128;
+const MOST_STARTS = 160;
+// A Hangul syllable, such as a family name, folds to as many as three letters.
+const LENGTHS = [1, 2, 3];
 
 export function startsOf(word: string): string[] {
-  return word.length > 1 ? [word.slice(0, 1), word.slice(0, 2)] : [word];
+  return LENGTHS.slice(0, word.length).map((length) => word.slice(0, length));
 }
 
-/** The letters and pairs that words of these texts most often start with. Each letter precedes its pairs. */
+/** What words of these texts most often start with. Each start precedes those that continue it. */
 export function commonStarts(texts: readonly string[]): string[] {
   const counts = new Map<string, number>();
   const stride = Math.ceil(texts.length / SAMPLE.texts);
