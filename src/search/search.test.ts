@@ -57,6 +57,8 @@ const MORE = [
   { entry: { name: "ジョン・スミス" }, query: "じょんすみす", found: true },
   { entry: { name: "ジャン゠リュック" }, query: "ジャン-リュック", found: true },
   { entry: { name: "たなか" }, query: "た.か", found: false },
+  // Folded a second time, these two marks would change places.
+  { entry: { name: "Bob", notes: ["x ก่\u200bุ"] }, query: "bob x ก่\u200bุ", found: true },
   { entry: { name: "김미주" }, query: "김민", found: false },
   { entry: { name: "Bob", code: "305" }, query: "30", found: false },
   { entry: { name: "Bob", code: "305", notes: ["gate 4821"] }, query: "bob 305 4821", found: true },

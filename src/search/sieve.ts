@@ -10,12 +10,21 @@ interface Step {
   shared?: string;
 }
 
+interface PreparedStep extends Step {
+  /** By place, 1 for a hit. A query's later word is looked up here. */
+  isHit: Uint8Array;
+}
+
 export interface Sieve {
   /** Takes in places whose texts have been read. */
   add(places: Places): void;
   /** Answers one more common start ahead of time, once every text is in. False when none is left. */
   prepareStart(): boolean;
   having(terms: Term[]): Places;
+}
+
+function keyOf(terms: Term[]): string {
+  return terms.flatMap(({ words }) => words).join(" ");
 }
 
 function isAhead(step: Step, other: Step): boolean {
@@ -29,12 +38,15 @@ function isAhead(step: Step, other: Step): boolean {
  */
 export function createSieve(texts: readonly string[]): Sieve {
   const everything: Step = { terms: [], hits: [] };
-  const prepared = new Map<string, Step>();
+  const prepared = new Map<string, PreparedStep>();
   let unprepared: string[] | undefined;
   let trail = [everything];
 
   function sift(places: Places, terms: Term[]): Places {
-    return terms.reduce((kept, term) => keepHaving(texts, kept, term), places);
+    return terms.reduce((kept, term) => {
+      const isHit = prepared.get(keyOf([term]))?.isHit;
+      return isHit ? kept.filter((place) => isHit[place]) : keepHaving(texts, kept, term);
+    }, places);
   }
 
   function add(places: Places): void {
@@ -63,7 +75,10 @@ export function createSieve(texts: readonly string[]): Sieve {
     const start = unprepared.shift();
     if (start === undefined) return false;
     const terms = parseQuery(start);
-    prepared.set(start, { terms, hits: sift(closest(terms, everything).hits, terms) });
+    const hits = sift(closest(terms, everything).hits, terms);
+    const isHit = new Uint8Array(texts.length);
+    for (const place of hits) isHit[place] = 1;
+    prepared.set(keyOf(terms), { terms, hits, isHit });
     return true;
   }
 
