@@ -1,5 +1,4 @@
 import type * as Library from "libphonenumber-js/min";
-import { digitsOf } from "./digits";
 
 /** What the countries that share a calling code have in common. */
 export interface NumberingPlan {
@@ -105,13 +104,7 @@ export function isCallAbroad(digits: string): boolean {
   });
 }
 
-/** The digits dialed at home for a whole number. Argentina's mobiles differ by more than a prefix. */
-export function dialedAtHome({ plan, national }: InternationalNumber): string | null {
-  const number = isValid(plan, national) ? parse(`+${plan.callingCode}${national}`) : null;
-  return number ? digitsOf(number.formatNational()) : null;
-}
-
-/** The reverse: what follows the calling code, for digits dialed at home. */
+/** What follows the calling code, for a whole number as dialed at home, perhaps through a carrier. */
 export function dialedFromAbroad({ callingCode }: NumberingPlan, digits: string): string | null {
   const number = library().parsePhoneNumberFromString(digits, { defaultCallingCode: callingCode });
   return number?.isValid() && number.countryCallingCode === callingCode

@@ -1,5 +1,5 @@
+import { mobileStartsAtHome, mobileStartsFromAbroad } from "@/model/argentine-mobiles";
 import {
-  dialedAtHome,
   dialedFromAbroad,
   splitCallingCode,
   type InternationalNumber,
@@ -59,17 +59,21 @@ function readCallingCode({ words, digits }: NumberTerm): InternationalNumber | n
 function startsOfInternational(number: InternationalNumber): string[] {
   const { plan, national } = number;
   if (["", ...plan.trunkPrefixes].includes(national)) return [];
-  const bare = [national, ...withoutPrefixes(national, plan.trunkPrefixes)];
+  const bare = [
+    national,
+    ...withoutPrefixes(national, plan.trunkPrefixes),
+    ...mobileStartsAtHome(number),
+  ];
   const leads = ["", plan.callingCode, ...plan.trunkPrefixes];
-  const whole = national.length >= LONG_NUMBER ? dialedAtHome(number) : null;
-  return leads.flatMap((lead) => bare.map((digits) => lead + digits)).concat(whole ?? []);
+  return leads.flatMap((lead) => bare.map((digits) => lead + digits));
 }
 
 function startsOfNational({ words, digits }: NumberTerm, plan: NumberingPlan): string[] {
   const bare = withoutPrefixes(digits, plan.trunkPrefixes);
   if (bare.length === 0 || words.some((word) => word.includes("+"))) return [];
   const whole = digits.length >= LONG_NUMBER ? dialedFromAbroad(plan, digits) : null;
-  return bare.concat(whole ?? []);
+  const mobile = bare.flatMap((start) => mobileStartsFromAbroad(plan, start));
+  return bare.concat(mobile, whole ?? []);
 }
 
 function expand(term: NumberTerm): OtherForms {

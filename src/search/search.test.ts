@@ -96,8 +96,9 @@ test.each([
   }));
   const search = searchIn(people);
   expect(people.filter(({ name, query }) => !search(query).includes(name))).toEqual([]);
-  const unfinished = people.filter(({ name, query }) => !search(query.slice(0, -2)).includes(name));
-  expect(unfinished.map(({ name }) => name)).toEqual(["AR MOBILE"]);
+  expect(people.filter(({ name, query }) => !search(query.slice(0, -2)).includes(name))).toEqual(
+    [],
+  );
 });
 
 test("a longer query can find more, and the results stay in list order", () => {
