@@ -71,6 +71,7 @@ const MORE = [
   { entry: { name: "Bob", phone: "0044 20 7946 0958" }, query: "020 7946", found: true },
   { entry: { name: "Bob", phone: "011 440 5550" }, query: "+27 11 440", found: true },
   { entry: { name: "Bob", phone: "800-555-0143" }, query: "1-800", found: true },
+  { entry: { name: "Bob", phone: "+55 11 96123-4567" }, query: "015 11 96123 4567", found: true },
 ];
 
 test.each([...cases, ...MORE])("$query in $entry.name: $found", ({ entry, query, found }) => {
