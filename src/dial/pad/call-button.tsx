@@ -2,6 +2,7 @@ import { memo } from "react";
 import { aimingAt, dialer } from "@/dial/input/dial-store";
 import type { DialLayout } from "@/dial/layout";
 import type { Labels } from "@/dial/use-labels";
+import { remembered } from "@/model/remembered";
 import { themedStyles, useColors } from "@/ui/appearance";
 import { snugLine } from "@/ui/fit";
 import { Icon } from "@/ui/icon";
@@ -35,8 +36,9 @@ export const CallButton = memo(function CallButton({ layout, labels }: CallButto
       select(matches[0]?.kind ?? "none", matches[0]?.entry.name ?? labels.call),
     );
   }
+  const fits = new Map<string, ReturnType<typeof fitCallFace>>();
   function fit(name: string) {
-    return fitCallFace(name, layout.call, layout.textScale);
+    return remembered(fits, name, () => fitCallFace(name, layout.call, layout.textScale));
   }
 
   const face = ofTop((kind, name) => ({
