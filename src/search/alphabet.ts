@@ -81,10 +81,10 @@ export function learnBlockOf(character: string): void {
 }
 
 /**
- * The blocks between learned alphabets that fold to none of these units, for a character class. They
+ * The blocks between learned alphabets whose folding lacks this unit, for a character class. They
  * join a text's letters and its spaces into one range, which is scanned faster than two.
  */
-export function bridgesWithout(units: string[]): string {
+export function bridgesWithout(unit: string): string {
   let bridges = "";
   let isBetween = false;
   for (let first = END_OF_ALPHABETS - BLOCK; first >= 0; first -= BLOCK) {
@@ -92,7 +92,7 @@ export function bridgesWithout(units: string[]): string {
     isBetween ||= isLearned;
     if (isLearned || !isBetween) continue;
     const folded = remembered(foldedBlocks, first, foldBlock);
-    if (!units.some((unit) => folded.includes(unit))) bridges += rangeOf(first, first + BLOCK - 1);
+    if (!folded.includes(unit)) bridges += rangeOf(first, first + BLOCK - 1);
   }
   return bridges;
 }

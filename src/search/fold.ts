@@ -1,5 +1,5 @@
 import { currentAlphabet, learnBlockOf } from "./alphabet";
-import { decompose } from "./plain-letters";
+import { decompose, toHiragana } from "./plain-letters";
 
 /** Besides spaces, these may be left out of a name. */
 export const JOINERS = "'-・";
@@ -14,7 +14,9 @@ export function fold(original: string): string {
     const character = text.charAt(at);
     learnBlockOf(character);
     const folded = currentAlphabet().foldings.get(character) ?? character;
-    text = text.split(character).join(folded);
+    // A text has too many different katakana to replace them one after another.
+    const isKatakana = toHiragana(character) !== character;
+    text = isKatakana ? toHiragana(text) : text.split(character).join(folded);
     at = currentAlphabet().skipUnchanged(text, at + folded.length);
   }
   return text;

@@ -1,7 +1,7 @@
 import type { SpeedDial } from "@/model/records";
 import type { Span } from "@/ui/marked-text";
 import { fold, foldTogether, spellingsOfName } from "./fold";
-import { patternFor } from "./kana-and-hangul";
+import { patternFor } from "./hangul";
 import { otherFormIn } from "./number-forms";
 import { parseQuery, type Term } from "./query";
 

@@ -33,6 +33,13 @@ const SPELLINGS = new Map(
 );
 const RESPELLED = new RegExp(`[${[...SPELLINGS.keys()].join("")}]`, "g");
 
+const KATAKANA = /[ァ-ヶ]/g;
+const KANA_DISTANCE = "ア".charCodeAt(0) - "あ".charCodeAt(0);
+
+export function toHiragana(text: string): string {
+  return text.replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) - KANA_DISTANCE));
+}
+
 /** Lower case, with accents apart from their letters. */
 export function decompose(text: string): string {
   // ´ is typed for an apostrophe on Spanish and Portuguese keyboards. It would become a space.
@@ -41,7 +48,7 @@ export function decompose(text: string): string {
 
 /** Decomposed text without what a search ignores. Each character changes by itself. */
 export function simplify(text: string): string {
-  return toLatinDigits(dropInvisible(text))
+  return toHiragana(toLatinDigits(dropInvisible(text)))
     .replace(MARKS, "")
     .replace(RESPELLED, (letter) => SPELLINGS.get(letter) ?? letter);
 }

@@ -1,6 +1,6 @@
 import { digitsOf } from "@/model/digits";
 import { fold } from "./fold";
-import { patternFor } from "./kana-and-hangul";
+import { patternFor } from "./hangul";
 
 export const QUERY_LIMIT = 500;
 

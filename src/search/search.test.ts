@@ -59,6 +59,8 @@ const MORE = [
   { entry: { name: "たなか" }, query: "た.か", found: false },
   // Folded a second time, these two marks would change places.
   { entry: { name: "Bob", notes: ["x ก่\u200bุ"] }, query: "bob x ก่\u200bุ", found: true },
+  { entry: { name: "김미고" }, query: "김..고", found: false },
+  { entry: { name: "(주)(고려)" }, query: "(주)(고", found: true },
   { entry: { name: "김미주" }, query: "김민", found: false },
   { entry: { name: "Bob", code: "305" }, query: "30", found: false },
   { entry: { name: "Bob", code: "305", notes: ["gate 4821"] }, query: "bob 305 4821", found: true },

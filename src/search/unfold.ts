@@ -1,7 +1,7 @@
 import { remembered } from "@/model/remembered";
 import { bridgesWithout, currentAlphabet, skipping, type Alphabet, type Skip } from "./alphabet";
 import { JOINERS } from "./fold";
-import { choicesOf, syllablesWith, type Sources } from "./kana-and-hangul";
+import { choicesOf, syllablesWith, type Sources } from "./hangul";
 
 export interface Unfolded {
   /** Matches wherever text folds to the word, and in a few other places. */
@@ -111,8 +111,7 @@ function patternOf(word: string, alphabet: Alphabet, wild: string): string {
 /** How a folded word can be written, as far as the current alphabet tells. */
 export function unfold(word: string): Unfolded {
   const alphabet = currentAlphabet();
-  const [starts = []] = choicesOf(lettersOf(word) || word);
-  const bridges = bridgesWithout(starts.map((start) => start.charAt(0)));
+  const bridges = bridgesWithout((lettersOf(word) || word).charAt(0));
   return {
     pattern: new RegExp(patternOf(word, alphabet, bridges), "g"),
     skipForeseen: skipping(alphabet.known + bridges),

@@ -1,14 +1,10 @@
-// Folding kana and Hangul in the stored text would touch nearly every character of it. So the
-// text stays as it is, and the query's word becomes a pattern of its spellings.
+// The last letter of a Hangul word may still change as it is typed, so the word has several spellings.
 
 /** The characters whose folding starts with a letter, and those that have it further on. */
 export interface Sources {
   leading: string;
   inner: string;
 }
-
-const KANA = /[ぁ-ゖァ-ヶ]/;
-const KANA_DISTANCE = "ア".charCodeAt(0) - "あ".charCodeAt(0);
 
 // A keyboard shows a consonant as the end of a syllable until a vowel moves it on to the next.
 const FINALS = "ᆨᆩᆫᆮᆯᆷᆸᆺᆻᆼᆽᆾᆿᇀᇁᇂ";
@@ -19,23 +15,19 @@ const LAST_SYLLABLE = /[\u1100-\u1112](?:[\u1161-\u1175][\u11a8-\u11c2]?)?$/;
 // Letters that take two keys, each followed by those keys.
 const COMPOUNDS = "ᅪᅩᅡ ᅫᅩᅢ ᅬᅩᅵ ᅯᅮᅥ ᅰᅮᅦ ᅱᅮᅵ ᅴᅳᅵ ᆪᆨᆺ ᆬᆫᆽ ᆭᆫᇂ ᆰᆯᆨ ᆱᆯᆷ ᆲᆯᆸ ᆳᆯᆺ ᆴᆯᇀ ᆵᆯᇁ ᆶᆯᇂ ᆹᆸᆺ".split(" ");
 
-function inOtherKana(letter: string): string {
-  const step = letter < "ァ" ? KANA_DISTANCE : -KANA_DISTANCE;
-  return String.fromCharCode(letter.charCodeAt(0) + step);
-}
-
 function asInitial(letter: string): string {
   return INITIALS[FINALS.indexOf(letter)] ?? letter;
 }
 
 /** What the last letter of a Hangul word may still become. */
-function outcomesOf(letter: string): Set<string> {
+function outcomesOf(letter: string): string[] {
+  if (!UNFINISHED.test(letter)) return [letter];
   const outcomes = new Set([letter, asInitial(letter)]);
   for (const [compound = "", first = "", second = ""] of COMPOUNDS) {
     if (letter === first) outcomes.add(compound);
     if (letter === compound) outcomes.add(first + asInitial(second));
   }
-  return outcomes;
+  return [...outcomes];
 }
 
 /** The syllables whose letters start with these, as a range for a pattern. */
@@ -54,19 +46,13 @@ export function syllablesWith(before: string, letter: string, after: string): So
 
 /** For each UTF-16 unit of a folded word, everything that may stand for it in a folded text. */
 export function choicesOf(word: string): string[][] {
-  return word.split("").map((letter, at) => {
-    if (KANA.test(letter)) return [letter, inOtherKana(letter)];
-    return at === word.length - 1 && UNFINISHED.test(letter) ? [...outcomesOf(letter)] : [letter];
-  });
+  return word.split("").map((letter, at) => (at < word.length - 1 ? [letter] : outcomesOf(letter)));
 }
 
 /** Null for a folded word that has only one spelling. */
 export function patternFor(word: string): RegExp | null {
-  if (!KANA.test(word) && !UNFINISHED.test(word)) return null;
-  const parts = choicesOf(word).map((choices) => {
-    const joined = choices.join("");
-    if (choices.length === 1) return joined.replace(/[\\^$.*+?()[\]{}|]/, "\\$&");
-    return joined.length === choices.length ? `[${joined}]` : `(?:${choices.join("|")})`;
-  });
-  return parts.join("") === word ? null : new RegExp(parts.join(""));
+  const ends = outcomesOf(word.slice(-1));
+  if (ends.length === 1) return null;
+  const start = word.slice(0, -1).replace(/[\\^$.*+?()[\]{}|]/g, "\\$&");
+  return new RegExp(`${start}(?:${ends.join("|")})`);
 }
