@@ -73,7 +73,7 @@ export function keepHaving(texts: readonly string[], places: Places, term: Term)
       return text.includes(firstWord) && hasBesidePhone(text, words);
     });
   }
-  const pattern = term.kind === "word" && term.pattern;
-  if (pattern) return places.filter((place) => pattern.test(texts[place] ?? ""));
+  const isIn = term.kind === "word" && term.isIn;
+  if (isIn) return places.filter((place) => isIn(texts[place] ?? ""));
   return places.filter((place) => texts[place]?.includes(typed));
 }

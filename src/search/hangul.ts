@@ -6,6 +6,11 @@ export interface Sources {
   inner: string;
 }
 
+/** Whether a folded text has a word. */
+export type TextTest = (text: string) => boolean;
+
+const LETTER = /[\u1100-\u11ff]/;
+
 // A keyboard shows a consonant as the end of a syllable until a vowel moves it on to the next.
 const FINALS = "ᆨᆩᆫᆮᆯᆷᆸᆺᆻᆼᆽᆾᆿᇀᇁᇂ";
 const INITIALS = "ᄀᄁᄂᄃᄅᄆᄇᄉᄊᄋᄌᄎᄏᄐᄑᄒ";
@@ -49,10 +54,24 @@ export function choicesOf(word: string): string[][] {
   return word.split("").map((letter, at) => (at < word.length - 1 ? [letter] : outcomesOf(letter)));
 }
 
-/** Null for a folded word that has only one spelling. */
-export function patternFor(word: string): RegExp | null {
-  const ends = outcomesOf(word.slice(-1));
-  if (ends.length === 1) return null;
-  const start = word.slice(0, -1).replace(/[\\^$.*+?()[\]{}|]/g, "\\$&");
-  return new RegExp(`${start}(?:${ends.join("|")})`);
+/** Everything that a folded word may stand for, itself first. */
+export function spellingsOf(word: string): string[] {
+  return outcomesOf(word.slice(-1)).map((end) => word.slice(0, -1) + end);
+}
+
+// V8 is slow to find text that starts with an initial consonant, so the rest is sought first.
+function testFor(spelling: string): TextTest {
+  const rest = spelling.slice(1);
+  return (text) => {
+    const at = text.indexOf(rest);
+    return at >= 0 && text.includes(spelling, at - 1);
+  };
+}
+
+/** Null for a folded word without Hangul. */
+export function hangulTestFor(word: string): TextTest | null {
+  if (!LETTER.test(word)) return null;
+  return spellingsOf(word)
+    .map(testFor)
+    .reduce((earlier, next) => (text) => earlier(text) || next(text));
 }

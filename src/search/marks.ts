@@ -1,15 +1,17 @@
 import type { SpeedDial } from "@/model/records";
 import type { Span } from "@/ui/marked-text";
 import { fold, foldTogether, spellingsOfName } from "./fold";
-import { patternFor } from "./hangul";
+import { spellingsOf } from "./hangul";
 import { otherFormIn } from "./number-forms";
 import { parseQuery, type Term } from "./query";
 
-/** Where a folded word first stands in a folded text. */
+/** Where a folded word first stands in a folded text: as it was typed, or else as it may go on. */
 export function findWord(folded: string, word: string): Span | null {
-  const spelling = patternFor(word)?.exec(folded)?.[0] ?? word;
-  const start = folded.indexOf(spelling);
-  return start < 0 ? null : { start, end: start + spelling.length };
+  for (const spelling of spellingsOf(word)) {
+    const start = folded.indexOf(spelling);
+    if (start >= 0) return { start, end: start + spelling.length };
+  }
+  return null;
 }
 
 function endOfCharacter(text: string, start: number): number {

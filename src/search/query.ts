@@ -1,14 +1,14 @@
 import { digitsOf } from "@/model/digits";
 import { fold } from "./fold";
-import { patternFor } from "./hangul";
+import { hangulTestFor, type TextTest } from "./hangul";
 
 export const QUERY_LIMIT = 500;
 
 interface WordTerm {
   kind: "word";
   words: [string];
-  /** Set when the word has other spellings than its own. */
-  pattern: RegExp | null;
+  /** Set when the word may have other spellings than its own. */
+  isIn: TextTest | null;
 }
 
 /** Neighbouring words of digits and phone punctuation. */
@@ -23,7 +23,7 @@ export type Term = WordTerm | NumberTerm;
 const NUMBER_OR_WORD = /((?:[\d+()./-]+(?:\s+|$))+)|\S+/g;
 
 function wordTerm(word: string): WordTerm {
-  return { kind: "word", words: [word], pattern: patternFor(word) };
+  return { kind: "word", words: [word], isIn: hangulTestFor(word) };
 }
 
 export function parseQuery(query: string): Term[] {
