@@ -52,7 +52,9 @@ function blockFrom(first: number): string[] {
 }
 
 function foldBlock(first: number): string {
-  return simplify(decompose(blockFrom(first).join(SEPARATOR)));
+  return remembered(foldedBlocks, first, () =>
+    simplify(decompose(blockFrom(first).join(SEPARATOR))),
+  );
 }
 
 /**
@@ -91,8 +93,7 @@ export function bridgesWithout(unit: string): string {
     const isLearned = foldings.has(String.fromCharCode(first));
     isBetween ||= isLearned;
     if (isLearned || !isBetween) continue;
-    const folded = remembered(foldedBlocks, first, foldBlock);
-    if (!folded.includes(unit)) bridges += rangeOf(first, first + BLOCK - 1);
+    if (!foldBlock(first).includes(unit)) bridges += rangeOf(first, first + BLOCK - 1);
   }
   return bridges;
 }
