@@ -1,15 +1,20 @@
 // From abroad, such a number has a 9 before its area code. At home it has a 15 after it, which is
 // often left out. The library converts only whole numbers, so it is asked only for the area codes.
 import { dialedFromAbroad, type InternationalNumber, type NumberingPlan } from "./numbering";
+import { remembered } from "./remembered";
 
 const CALLING_CODE = "54";
 const FROM_ABROAD = "9";
 const AT_HOME = "15";
 const AREA_LENGTHS = [2, 3, 4];
 
+const areaCodes = new Map<string, boolean>();
+
 function isAreaCode(plan: NumberingPlan, area: string): boolean {
-  const line = "2".repeat(plan.usualLength - FROM_ABROAD.length - area.length);
-  return dialedFromAbroad(plan, area + AT_HOME + line) === FROM_ABROAD + area + line;
+  return remembered(areaCodes, area, () => {
+    const line = "2".repeat(plan.usualLength - FROM_ABROAD.length - area.length);
+    return dialedFromAbroad(plan, area + AT_HOME + line) === FROM_ABROAD + area + line;
+  });
 }
 
 /** Each way to part the digits after an area code. One code can begin another. */
