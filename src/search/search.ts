@@ -52,13 +52,18 @@ export function createSearch(directory: Searched): Search {
   function skim(terms: Term[], reach: Reach, fromIndex: Places): Hunt {
     const reader = createReader(directory, placesToSkim(terms, reach), abridgedFor(terms));
     const hits = [...fromIndex];
+    let places = fromIndex;
+    function found(): Found {
+      if (places.length < hits.length) places = [...hits];
+      return { places, isComplete: reader.isDone() };
+    }
     function lookFurther(): boolean {
       for (const place of reach.keepFound(reader.texts, reader.readPiece())) hits.push(place);
       return !reader.isDone();
     }
     lastSkim = { terms, notRuledOut: () => hits.concat(reader.unread()) };
     lookFurther();
-    return { lookFurther, found: () => ({ places: [...hits], isComplete: reader.isDone() }) };
+    return { lookFurther, found };
   }
 
   function start(terms: Term[]): Hunt {
