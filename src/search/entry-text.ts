@@ -37,18 +37,15 @@ export function textOf(entry: SpeedDial, notes: readonly Note[]): string {
 
 /** Stands in for `textOf` in one query: the phone, and those of the query's terms that the rest has. */
 export function abridgedFor(terms: Term[]): typeof textOf {
-  const sought = terms.map(({ words }) => ({
-    line: words.join(" "),
-    glances: words.map(glanceFor),
-  }));
+  const sought = terms.map(({ typed, words }) => ({ typed, glances: words.map(glanceFor) }));
   return (entry, notes) => {
     const written = `${entry.name.replaceAll(" ", "")}\n${restOf(entry, notes)}`;
     let text = phoneOf(entry);
-    for (const { line, glances } of sought) {
+    for (const { typed, glances } of sought) {
       let hasAll: boolean | null = true;
       for (const glance of glances) hasAll &&= glance(written);
       if (hasAll === null) return textOf(entry, notes);
-      if (hasAll) text += `\n${line}`;
+      if (hasAll) text += `\n${typed}`;
     }
     return text;
   };
@@ -61,7 +58,7 @@ export function hasBesidePhone(text: string, words: string[]): boolean {
 
 /** The places whose text has the term as it was typed. */
 export function keepHaving(texts: readonly string[], places: Places, term: Term): Places {
-  const typed = term.words.join(" ");
+  const { typed } = term;
   if (term.kind === "number" && typed !== term.digits) {
     const { digits, words } = term;
     const firstWord = words[0] ?? "";

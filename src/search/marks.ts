@@ -50,7 +50,7 @@ export function locateInName(name: string, word: string): Span | null {
 }
 
 export function locateInPhone(entry: SpeedDial, term: Term): Span | null {
-  const literal = findWord(entry.phone, term.words.join(" "));
+  const literal = findWord(entry.phone, term.typed);
   if (literal || term.kind === "word") return literal;
   const digits = entry.phoneDigits.includes(term.digits) ? term.digits : otherFormIn(entry, term);
   const found =

@@ -41,16 +41,15 @@ function withoutPrefixes(digits: string, prefixes: string[]): string[] {
     .map((prefix) => digits.slice(prefix.length));
 }
 
-function readCallingCode({ words, digits }: NumberTerm): InternationalNumber | null {
-  const text = words.join(" ");
-  const explicit = readInternational(text);
+function readCallingCode({ typed, digits }: NumberTerm): InternationalNumber | null {
+  const explicit = readInternational(typed);
   if (explicit || digits.length <= AFTER_A_SEPARATE_CODE) return explicit;
   const number = splitCallingCode(digits);
   if (!number) return null;
   const { plan, national } = number;
   // "54 06 39" is more likely part of a number than Argentina with a wrong zero.
   if (national.startsWith("0") && plan.trunkPrefixes.includes("0")) return null;
-  const isSeparate = /\d+/.exec(text)?.[0] === plan.callingCode;
+  const isSeparate = /\d+/.exec(typed)?.[0] === plan.callingCode;
   return national.length >= (isSeparate ? AFTER_A_SEPARATE_CODE : AFTER_A_JOINED_CODE)
     ? number
     : null;

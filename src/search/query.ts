@@ -7,7 +7,8 @@ export const QUERY_LIMIT = 500;
 interface WordTerm {
   kind: "word";
   words: [string];
-  /** Set when the word may have other spellings than its own. */
+  typed: string;
+  /** Set for a Hangul word, which may have other spellings than its own. */
   isIn: TextTest | null;
 }
 
@@ -15,6 +16,8 @@ interface WordTerm {
 export interface NumberTerm {
   kind: "number";
   words: string[];
+  /** The words, a space apart. */
+  typed: string;
   digits: string;
 }
 
@@ -23,7 +26,7 @@ export type Term = WordTerm | NumberTerm;
 const NUMBER_OR_WORD = /((?:[\d+()./-]+(?:\s+|$))+)|\S+/g;
 
 function wordTerm(word: string): WordTerm {
-  return { kind: "word", words: [word], isIn: hangulTestFor(word) };
+  return { kind: "word", words: [word], typed: word, isIn: hangulTestFor(word) };
 }
 
 export function parseQuery(query: string): Term[] {
@@ -32,7 +35,7 @@ export function parseQuery(query: string): Term[] {
     const words = text.trim().split(/\s+/);
     const digits = digitsOf(number ?? "");
     if (digits === "") terms.push(...words.map(wordTerm));
-    else terms.push({ kind: "number", words, digits });
+    else terms.push({ kind: "number", words, typed: words.join(" "), digits });
   }
   return terms;
 }

@@ -23,10 +23,6 @@ export interface Sieve {
   having(terms: Term[]): Places;
 }
 
-function keyOf(terms: Term[]): string {
-  return terms.flatMap(({ words }) => words).join(" ");
-}
-
 function isAhead(step: Step, other: Step): boolean {
   const fewer = other.hits.length - step.hits.length;
   return fewer > 0 || (fewer === 0 && narrows(step.terms, other.terms));
@@ -44,7 +40,7 @@ export function createSieve(texts: readonly string[]): Sieve {
 
   function sift(places: Places, terms: Term[]): Places {
     return terms.reduce((kept, term) => {
-      const isHit = prepared.get(keyOf([term]))?.isHit;
+      const isHit = prepared.get(term.typed)?.isHit;
       return isHit ? kept.filter((place) => isHit[place]) : keepHaving(texts, kept, term);
     }, places);
   }
@@ -78,7 +74,7 @@ export function createSieve(texts: readonly string[]): Sieve {
     const hits = sift(closest(terms, everything).hits, terms);
     const isHit = new Uint8Array(texts.length);
     for (const place of hits) isHit[place] = 1;
-    prepared.set(keyOf(terms), { terms, hits, isHit });
+    prepared.set(terms.map(({ typed }) => typed).join(" "), { terms, hits, isHit });
     return true;
   }
 
